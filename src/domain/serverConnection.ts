@@ -1,0 +1,23 @@
+export const API_PREFIXES = ['/api/v1', '/spoolman/api/v1'] as const;
+
+export type ApiPrefix = (typeof API_PREFIXES)[number];
+
+export interface RequestHeader {
+  name: string;
+  value: string;
+}
+
+/** What the user enters in Server setup, after normalisation. */
+export interface ServerAddress {
+  /** No credentials and no trailing slash. */
+  baseUrl: string;
+  headers: RequestHeader[];
+  /** Consent to unencrypted HTTP for this host. Never affects certificate checks. */
+  allowsCleartext: boolean;
+}
+
+export interface ServerConnection extends ServerAddress {
+  apiPrefix: ApiPrefix;
+  serverVersion: string;
+  lastCheckedAt: number;
+}
