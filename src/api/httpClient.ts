@@ -1,0 +1,111 @@
+import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+
+import { InventoryError } from '../domain/inventoryError';
+import type { ApiPrefix, ServerAddress } from '../domain/serverConnection';
+import type { FetchFunction } from '../services/http';
+import { createResponseError } from './responseErrors';
+import { parseJson } from './schemas/parsing';
+import { createTransportError } from './transportErrors';
+
+export interface HttpOptions {
+  fetchFunction: FetchFunction;
+  timeoutMs: number;
+}
+
+export type QueryParameters = Record<string, string | number | boolean>;
+
+export interface HttpResponse {
+  /** Parsed JSON, or `undefined` for status 204. */
+  body: unknown;
+  /** The `x-total-count` header of a list. */
+  totalCount: number | null;
+}
+
+/** Sends each request once and rejects with an `InventoryError`. Paths follow the API prefix. */
+export interface HttpClient {
+  get(path: string, query?: QueryParameters): Promise<HttpResponse>;
+  send(
+    method: 'POST' | 'PUT' | 'PATCH' | 'DELETE',
+    path: string,
+    body?: unknown,
+  ): Promise<HttpResponse>;
+}
+
+function createAdapterEnvironment(fetchFunction: FetchFunction): AxiosRequestConfig['env'] {
+  const environment = {
+    // A followed redirect would carry the token headers to another origin.
+    fetch: (url: string, init?: RequestInit) =>
+      fetchFunction(url, { ...init, redirect: 'manual', credentials: 'omit' }),
+    // Makes axios pass a URL and options: React Native's `Request` drops the redirect mode.
+    Request: null,
+    Response: null,
+  };
+  return environment as unknown as AxiosRequestConfig['env'];
+}
+
+export function createHttpClient(
+  { baseUrl, headers, allowsCleartext }: ServerAddress,
+  apiPrefix: ApiPrefix,
+  { fetchFunction, timeoutMs }: HttpOptions,
+): HttpClient {
+  const axiosInstance = create({
+    baseURL: baseUrl + apiPrefix,
+    adapter: 'fetch',
+    allowAbsoluteUrls: false,
+    env: createAdapterEnvironment(fetchFunction),
+    headers: Object.fromEntries(headers.map(({ name, value }) => [name, value])),
+    responseType: 'text',
+    validateStatus: null,
+  });
+
+  /**
+   * React Native's `AbortSignal` has no `reason`, which axios needs to tell its own `timeout` from
+   * a network error. The timeout includes reading the body.
+   */
+  async function requestWithTimeout(
+    requestLine: string,
+    config: AxiosRequestConfig,
+  ): Promise<AxiosResponse<string>> {
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    try {
+      return await axiosInstance.request<string>({ ...config, signal: controller.signal });
+    } catch (error) {
+      throw controller.signal.aborted
+        ? new InventoryError('timeout', `${requestLine}: no complete response in ${timeoutMs} ms`)
+        : createTransportError(requestLine, baseUrl, error);
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  async function sendRequest(config: AxiosRequestConfig): Promise<HttpResponse> {
+    const requestLine = `${config.method} ${config.url}`;
+    if (!allowsCleartext && !/^https:/i.test(baseUrl)) {
+      throw new InventoryError('cleartextBlocked', `${requestLine}: allowsCleartext is false`);
+    }
+    const response = await requestWithTimeout(requestLine, config);
+    const { status, data: text } = response;
+    if (status < 200 || status >= 300) throw createResponseError(requestLine, status, text);
+
+    const body = parseJson(text);
+    if (body === undefined && status !== 204) {
+      throw new InventoryError('invalidResponse', `${requestLine}: body is not JSON`, { status });
+    }
+    const totalCount = parseInt(response.headers['x-total-count'], 10);
+    return { body, totalCount: Number.isNaN(totalCount) ? null : totalCount };
+  }
+
+  return {
+    get: (path, query) => sendRequest({ method: 'GET', url: path, params: query }),
+    send: (method, path, body) =>
+      sendRequest({
+        method,
+        url: path,
+        ...(body !== undefined && {
+          data: JSON.stringify(body),
+          headers: { 'Content-Type': 'application/json' },
+        }),
+      }),
+  };
+}

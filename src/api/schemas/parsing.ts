@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { InventoryError } from '../../domain/inventoryError';
+
+/** Returns `undefined` when `text` is not JSON. */
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+export function parseBody<Result>(schema: z.ZodType<Result>, body: unknown): Result {
+  const result = schema.safeParse(body);
+  if (result.success) return result.data;
+  throw new InventoryError('invalidResponse', `Unexpected body: ${z.prettifyError(result.error)}`);
+}
+
+/** Returns the elements of `items` that match `schema`. */
+export function parseReadableItems<Result>(schema: z.ZodType<Result>, items: unknown[]): Result[] {
+  return items.flatMap((item) => {
+    const result = schema.safeParse(item);
+    return result.success ? [result.data] : [];
+  });
+}
+
+export const listSchema = z.array(z.unknown());
