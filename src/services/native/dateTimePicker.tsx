@@ -39,12 +39,7 @@ function AndroidPicker({ value, onChange, onClose }: DateTimePickerProps): null 
     }
 
     openDialog('date', getInitialDate(), (date) =>
-      openDialog('time', date, (time) => {
-        // The time dialog's result is reliable only in its hours and minutes.
-        const dateTime = new Date(date);
-        dateTime.setHours(time.getHours(), time.getMinutes(), 0, 0);
-        closePicker(dateTime);
-      }),
+      openDialog('time', date, (dateTime) => closePicker(dateTime)),
     );
     return () => void DateTimePickerAndroid.dismiss(openMode);
   }, []);

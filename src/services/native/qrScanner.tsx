@@ -12,8 +12,7 @@ function Preview({ isTorchOn, onScan, onError, style }: QrPreviewProps): ReactEl
       facing="back"
       enableTorch={isTorchOn}
       barcodeScannerSettings={QR_SETTINGS}
-      // On Android `data` is ML Kit's display value, which can omit parts of the code.
-      onBarcodeScanned={({ raw, data }) => onScan(raw ?? data)}
+      onBarcodeScanned={({ data }) => onScan(data)}
       onMountError={() => onError?.()}
     />
   );
