@@ -1,5 +1,5 @@
 /** The fake server's state. Rows use the wire format's field names; timestamps are epoch milliseconds. */
-import type { ExtraValues, RecordKind } from '../../src/domain/records';
+import type { ExtraFieldType, ExtraValues, RecordKind } from '../../src/domain/records';
 
 export type ServerBehavior = 'spoolman-0.27' | 'spoolman-0.22' | 'filaman';
 
@@ -68,7 +68,7 @@ export interface FieldRow {
   key: string;
   name: string;
   order: number;
-  field_type: string;
+  field_type: ExtraFieldType;
   unit?: string | null;
   default_value?: string | null;
   choices?: string[] | null;

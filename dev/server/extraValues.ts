@@ -1,27 +1,8 @@
-import { z } from 'zod';
+import { createExtraValueSchema } from '../../src/demo/extraValueSchema';
 import type { ExtraUpdate } from '../../src/domain/recordFields';
 import type { ExtraValues, RecordKind } from '../../src/domain/records';
-import type { Database, FieldRow } from './database';
+import type { Database } from './database';
 import { createInternalError, createMessageError } from './replies';
-
-function createValueSchema(field: FieldRow): z.ZodType {
-  const number = field.field_type.startsWith('integer') ? z.int() : z.number();
-  const choice = z.enum(field.choices ?? []);
-  switch (field.field_type) {
-    case 'integer':
-    case 'float':
-      return number;
-    case 'integer_range':
-    case 'float_range':
-      return z.array(number.nullable()).length(2);
-    case 'boolean':
-      return z.boolean();
-    case 'choice':
-      return field.multi_choice ? z.array(choice) : choice;
-    default:
-      return z.string();
-  }
-}
 
 /** Returns `undefined` when `text` is not JSON. */
 export function parseJson(text: string): unknown {
@@ -45,7 +26,12 @@ function findValueError(
   const field = database.fields[kind].find((candidate) => candidate.key === key);
   if (!field) return `Unknown extra field ${key}.`;
   if (value === undefined) return `Invalid extra field for key ${key}: Value is not valid JSON.`;
-  if (text === null || createValueSchema(field).safeParse(value).success) return null;
+  const schema = createExtraValueSchema({
+    type: field.field_type,
+    choices: field.choices ?? [],
+    isMultiChoice: field.multi_choice ?? false,
+  });
+  if (text === null || schema.safeParse(value).success) return null;
   return `Invalid extra field for key ${key}: Value is not a valid ${field.field_type}.`;
 }
 

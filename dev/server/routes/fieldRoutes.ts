@@ -8,7 +8,16 @@ import type { Route, RouteRequest } from './route';
 const fieldSchema = z.object({
   name: z.string().min(1),
   order: z.int().default(0),
-  field_type: z.string(),
+  field_type: z.enum([
+    'text',
+    'integer',
+    'integer_range',
+    'float',
+    'float_range',
+    'datetime',
+    'boolean',
+    'choice',
+  ]),
   unit: z.string().nullish(),
   default_value: z.string().nullish(),
   choices: z.array(z.string()).nullish(),

@@ -12,13 +12,11 @@ export function getSpool({ database, parameters }: RouteRequest): SpoolRow {
   return getRow(database, 'spool', database.spools, Number(parameters[0]));
 }
 
-/** Commas separate alternatives. A quoted one is exact, an empty one matches no location. */
+/** A quoted filter is exact. Otherwise commas separate case-insensitive partial matches. */
 function matchesLocation(filter: string, location: string): boolean {
-  return filter.split(',').some((term) => {
-    if (term === '') return location === '';
-    if (term.startsWith('"') && term.endsWith('"')) return location === term.slice(1, -1);
-    return location.toLowerCase().includes(term.toLowerCase());
-  });
+  if (filter.startsWith('"') && filter.endsWith('"')) return location === filter.slice(1, -1);
+  const terms = filter.toLowerCase().split(',');
+  return terms.some((term) => (term ? location.toLowerCase().includes(term) : location === ''));
 }
 
 function listSpools(request: RouteRequest): Reply {
