@@ -59,24 +59,25 @@ export function createHttpClient(
   });
 
   /**
-   * React Native's `AbortSignal` has no `reason`, which axios needs to tell its own `timeout` from
-   * a network error. The timeout includes reading the body.
+   * The `timeout` option of axios fails on a phone in two ways. React Native's `AbortSignal` has no
+   * `reason`, so a timeout is reported as a network error; and on Android `expo/fetch` never settles
+   * `text()` after an abort, so a stalled body is never reported.
    */
-  async function requestWithTimeout(
+  function requestWithTimeout(
     requestLine: string,
     config: AxiosRequestConfig,
   ): Promise<AxiosResponse<string>> {
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
-    try {
-      return await axiosInstance.request<string>({ ...config, signal: controller.signal });
-    } catch (error) {
-      throw controller.signal.aborted
-        ? new InventoryError('timeout', `${requestLine}: no complete response in ${timeoutMs} ms`)
-        : createTransportError(requestLine, baseUrl, error);
-    } finally {
-      clearTimeout(timer);
-    }
+    return new Promise((resolve, reject) => {
+      const controller = new AbortController();
+      const timer = setTimeout(() => {
+        reject(new InventoryError('timeout', `${requestLine}: timeout of ${timeoutMs} ms`));
+        controller.abort();
+      }, timeoutMs);
+      axiosInstance
+        .request<string>({ ...config, signal: controller.signal })
+        .then(resolve, (error) => reject(createTransportError(requestLine, baseUrl, error)))
+        .finally(() => clearTimeout(timer));
+    });
   }
 
   async function sendRequest(config: AxiosRequestConfig): Promise<HttpResponse> {
