@@ -9,6 +9,14 @@ export function isSameWeight(firstG: number | null, secondG: number | null): boo
   return Math.abs(firstG - secondG) < WEIGHT_TOLERANCE_G;
 }
 
+export function isSameWeights(first: SpoolWeights, second: SpoolWeights): boolean {
+  return (
+    isSameWeight(first.initialWeightG, second.initialWeightG) &&
+    isSameWeight(first.spoolWeightG, second.spoolWeightG) &&
+    isSameWeight(first.usedWeightG, second.usedWeightG)
+  );
+}
+
 /** Removes floating-point noise such as 349.99999999999994. */
 export function roundWeight(weightG: number): number {
   return Math.round(weightG * 1000) / 1000;
@@ -18,7 +26,7 @@ export function getSpoolWeights({
   initialWeightG,
   spoolWeightG,
   usedWeightG,
-}: Spool): SpoolWeights {
+}: SpoolWeights): SpoolWeights {
   return { initialWeightG, spoolWeightG, usedWeightG };
 }
 
