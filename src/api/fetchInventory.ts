@@ -2,10 +2,12 @@ import { InventoryError } from '../domain/inventoryError';
 import type { SyncProgress } from '../domain/inventoryRepository';
 import { MAX_SPOOL_COUNT } from '../domain/limits';
 import type {
+  Filament,
   FilamentDetails,
   InventoryMetadata,
   InventoryRecords,
   InventorySnapshot,
+  Spool,
   SpoolDetails,
   Vendor,
 } from '../domain/records';
@@ -17,24 +19,37 @@ import { fetchSpoolListing } from './endpoints/spools';
 import { fetchVendorListing } from './endpoints/vendors';
 import type { HttpClient } from './httpClient';
 
-/** Keeps the last record of each id, in ascending id order. */
-function deduplicateById<Item extends { id: number }>(items: Item[]): Item[] {
-  const itemsById = new Map(items.map((item) => [item.id, item]));
-  return [...itemsById.values()].sort((first, second) => first.id - second.id);
+/** Includes embedded records, so that every reference resolves even if a list changes mid-sync. */
+class RecordCollector {
+  private readonly spools = new Map<number, Spool>();
+  private readonly filaments = new Map<number, Filament>();
+  private readonly vendors = new Map<number, Vendor>();
+
+  addSpool(details: SpoolDetails): void {
+    this.spools.set(details.spool.id, details.spool);
+    this.addFilament(details);
+  }
+
+  addFilament({ filament, vendor }: FilamentDetails): void {
+    this.filaments.set(filament.id, filament);
+    if (vendor) this.addVendor(vendor);
+  }
+
+  addVendor(vendor: Vendor): void {
+    this.vendors.set(vendor.id, vendor);
+  }
+
+  getRecords(): InventoryRecords {
+    return {
+      spools: [...this.spools.values()],
+      filaments: [...this.filaments.values()],
+      vendors: [...this.vendors.values()],
+    };
+  }
 }
 
-/** Embedded records are included, so every reference resolves even if a list changed meanwhile. */
-function collectRecords(
-  spoolDetails: SpoolDetails[],
-  filamentDetails: FilamentDetails[] = [],
-  vendors: Vendor[] = [],
-): InventoryRecords {
-  const details = [...spoolDetails, ...filamentDetails];
-  return {
-    spools: deduplicateById(spoolDetails.map(({ spool }) => spool)),
-    filaments: deduplicateById(details.map(({ filament }) => filament)),
-    vendors: deduplicateById([...details.flatMap(({ vendor }) => vendor ?? []), ...vendors]),
-  };
+function compareIds(first: { id: number }, second: { id: number }): number {
+  return first.id - second.id;
 }
 
 async function fetchExtraFields(client: HttpClient): Promise<InventoryMetadata['extraFields']> {
@@ -50,14 +65,16 @@ export async function fetchInventory(
   client: HttpClient,
   onProgress?: (progress: SyncProgress) => void,
 ): Promise<InventorySnapshot> {
+  let collector = new RecordCollector();
   const spools = await fetchSpoolListing(client, {
-    onPage({ items, skippedCount, totalCount }) {
+    onPage({ items, isFirstPage, loadedCount, totalCount }) {
       if (totalCount > MAX_SPOOL_COUNT) {
         const message = `The server has ${totalCount} spools; the limit is ${MAX_SPOOL_COUNT}`;
         throw new InventoryError('tooManySpools', message);
       }
-      const loadedCount = items.length + skippedCount;
-      onProgress?.({ loadedCount, totalCount, records: collectRecords(items) });
+      if (isFirstPage) collector = new RecordCollector();
+      for (const details of items) collector.addSpool(details);
+      onProgress?.({ loadedCount, totalCount, records: collector.getRecords() });
     },
   });
   const [filaments, vendors, locations, extraFields, currency] = await Promise.all([
@@ -67,9 +84,15 @@ export async function fetchInventory(
     fetchExtraFields(client),
     getCurrency(client),
   ]);
+  for (const details of filaments.items) collector.addFilament(details);
+  for (const vendor of vendors.items) collector.addVendor(vendor);
+
+  const records = collector.getRecords();
   const skippedRecordCount = spools.skippedCount + filaments.skippedCount + vendors.skippedCount;
   return {
-    ...collectRecords(spools.items, filaments.items, vendors.items),
+    spools: records.spools,
+    filaments: records.filaments.sort(compareIds),
+    vendors: records.vendors.sort(compareIds),
     metadata: { locations, extraFields, currency, skippedRecordCount },
   };
 }

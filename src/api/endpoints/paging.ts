@@ -10,14 +10,22 @@ const MAX_ATTEMPT_COUNT = 3;
 export interface Listing<Item> {
   items: Item[];
   skippedCount: number;
-  /** Includes skipped records. The number loaded so far when the server reports no total. */
+}
+
+export interface Page<Item> {
+  items: Item[];
+  /** Also true for the first page after a restart, which invalidates the earlier pages. */
+  isFirstPage: boolean;
+  /** Records received so far, skipped ones included. */
+  loadedCount: number;
+  /** Equals `loadedCount` when the server reports no total. */
   totalCount: number;
 }
 
 export interface ListOptions<Item> {
   query?: QueryParameters;
-  /** Receives everything loaded so far. An error that it throws ends the listing. */
-  onPage?: (listing: Listing<Item>) => void;
+  /** An error that it throws ends the listing. */
+  onPage?: (page: Page<Item>) => void;
 }
 
 /** Resolves with `null` if the total changed, which shifts the offsets of later pages. */
@@ -27,27 +35,29 @@ async function fetchPagesOnce<Item>(
   schema: z.ZodType<Item>,
   { query, onPage }: ListOptions<Item>,
 ): Promise<Listing<Item> | null> {
-  let items: Item[] = [];
+  const items: Item[] = [];
   let offset = 0;
   let expectedTotalCount: number | null = null;
   for (;;) {
     const pageQuery = { ...query, sort: 'id:asc', limit: PAGE_SIZE, offset };
     const { body, totalCount } = await client.get(path, pageQuery);
-    if (offset > 0 && totalCount !== expectedTotalCount) return null;
+    const isFirstPage = offset === 0;
+    if (!isFirstPage && totalCount !== expectedTotalCount) return null;
     expectedTotalCount = totalCount;
 
-    const page = parseBody(listSchema, body);
-    items = items.concat(parseReadableItems(schema, page));
-    offset += page.length;
-    const listing = {
-      items,
-      skippedCount: offset - items.length,
+    const records = parseBody(listSchema, body);
+    const pageItems = parseReadableItems(schema, records);
+    items.push(...pageItems);
+    offset += records.length;
+    onPage?.({
+      items: pageItems,
+      isFirstPage,
+      loadedCount: offset,
       totalCount: totalCount ?? offset,
-    };
-    onPage?.(listing);
+    });
 
-    const hasNextPage = totalCount === null ? page.length === PAGE_SIZE : offset < totalCount;
-    if (!hasNextPage || page.length === 0) return listing;
+    const hasNextPage = totalCount === null ? records.length === PAGE_SIZE : offset < totalCount;
+    if (!hasNextPage || records.length === 0) return { items, skippedCount: offset - items.length };
   }
 }
 

@@ -1,6 +1,6 @@
 import { hasErrorCode } from '../../domain/inventoryError';
 import type { SpoolQuery } from '../../domain/inventoryRepository';
-import type { SpoolFields, SpoolWeights, UsageAmount } from '../../domain/recordFields';
+import type { SpoolFields, UsageAmount } from '../../domain/recordFields';
 import type { SpoolDetails } from '../../domain/records';
 import type { HttpClient, QueryParameters } from '../httpClient';
 import { parseBody } from '../schemas/parsing';
@@ -47,21 +47,9 @@ export async function getSpool(client: HttpClient, id: number): Promise<SpoolDet
   return parseSpool((await client.get(getSpoolPath(id))).body);
 }
 
-/** FilaMan cannot store overuse and may report such a spool as full, so it is set to empty. */
-async function correctDiscardedOveruse(
-  client: HttpClient,
-  details: SpoolDetails,
-  weights: SpoolWeights | undefined,
-): Promise<SpoolDetails> {
-  const isOverused = weights?.initialWeightG && weights.usedWeightG > weights.initialWeightG;
-  if (!isOverused || details.spool.remainingWeightG === 0) return details;
-  const emptyWeights = { ...weights, usedWeightG: weights.initialWeightG ?? 0 };
-  return updateSpool(client, details.spool.id, { weights: emptyWeights });
-}
-
 export async function createSpool(client: HttpClient, fields: SpoolFields): Promise<SpoolDetails> {
   const body = await createRecord(client, '/spool', buildSpoolBody(fields));
-  return correctDiscardedOveruse(client, parseSpool(body), fields.weights);
+  return parseSpool(body);
 }
 
 export async function updateSpool(
@@ -70,7 +58,7 @@ export async function updateSpool(
   changes: Partial<SpoolFields>,
 ): Promise<SpoolDetails> {
   const body = await updateRecord(client, getSpoolPath(id), buildSpoolBody(changes));
-  return correctDiscardedOveruse(client, parseSpool(body), changes.weights);
+  return parseSpool(body);
 }
 
 export async function deleteSpool(client: HttpClient, id: number): Promise<SpoolDetails | null> {

@@ -55,20 +55,12 @@ const spoolWireSchema = commonWireSchema.extend({
   tags: z.array(z.object({ uid: z.string() })).nullish(),
 });
 
-function convertCommonFields(
-  wire: z.infer<typeof commonWireSchema>,
-): Pick<Vendor, 'id' | 'registeredAt' | 'comment' | 'extra'> {
+function convertVendor(wire: z.infer<typeof vendorWireSchema>): Vendor {
   return {
     id: wire.id,
     registeredAt: parseTimestamp(wire.registered) ?? 0,
     comment: wire.comment || null,
     extra: parseExtraValues(wire.extra),
-  };
-}
-
-function convertVendor(wire: z.infer<typeof vendorWireSchema>): Vendor {
-  return {
-    ...convertCommonFields(wire),
     name: wire.name ?? '',
     emptySpoolWeightG: wire.empty_spool_weight ?? null,
     externalId: wire.external_id || null,
@@ -78,7 +70,10 @@ function convertVendor(wire: z.infer<typeof vendorWireSchema>): Vendor {
 function convertFilament(wire: z.infer<typeof filamentWireSchema>): FilamentDetails {
   return {
     filament: {
-      ...convertCommonFields(wire),
+      id: wire.id,
+      registeredAt: parseTimestamp(wire.registered) ?? 0,
+      comment: wire.comment || null,
+      extra: parseExtraValues(wire.extra),
       name: wire.name || null,
       vendorId: wire.vendor?.id ?? null,
       material: wire.material || null,
@@ -100,7 +95,10 @@ function convertFilament(wire: z.infer<typeof filamentWireSchema>): FilamentDeta
 function convertSpool(wire: z.infer<typeof spoolWireSchema>): Spool {
   const remainingWeightG = wire.remaining_weight ?? null;
   return {
-    ...convertCommonFields(wire),
+    id: wire.id,
+    registeredAt: parseTimestamp(wire.registered) ?? 0,
+    comment: wire.comment || null,
+    extra: parseExtraValues(wire.extra),
     filamentId: wire.filament.id,
     initialWeightG: wire.initial_weight ?? null,
     spoolWeightG: wire.spool_weight ?? null,
@@ -135,6 +133,7 @@ export function createSpoolSchema(): z.ZodType<SpoolDetails> {
       return z.NEVER;
     }
     filamentsById.set(wire.filament.id, filamentDetails);
-    return { spool: convertSpool(wire), ...filamentDetails };
+    const { filament, vendor } = filamentDetails;
+    return { spool: convertSpool(wire), filament, vendor };
   });
 }

@@ -78,7 +78,7 @@ function formatTimestamp(timestamp: number | null | undefined): string | null | 
   return typeof timestamp === 'number' ? new Date(timestamp).toISOString() : timestamp;
 }
 
-/** Prefers `remaining_weight`, the only quantity that every server stores. */
+/** Sends `used_weight` only where `remaining_weight` cannot express the value. */
 function buildWeightFields(weights: SpoolWeights): RequestBody {
   const { initialWeightG, spoolWeightG, usedWeightG } = weights;
   const values = [initialWeightG ?? 0, spoolWeightG ?? 0, usedWeightG];
