@@ -107,7 +107,8 @@ export async function logUsage(
     const weights = { ...getSpoolWeights(spool), initialWeightG };
     spool = (await applyChanges(getSpoolAccess(repository), spool, { weights })).record;
     const isPreviewValid =
-      getPreviewedAmount(previewed, { ...current, spool }, { amount }) !== null;
+      spool.remainingWeightG !== null &&
+      getPreviewedAmount(previewed, { ...current, spool }, input) !== null;
     if (!isPreviewValid) return { kind: 'previewOutdated', spool };
   }
   return sendUsage(repository, spool, amount, amountG);
