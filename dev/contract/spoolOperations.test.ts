@@ -98,6 +98,15 @@ describeEachRepository('spool operations', (context) => {
     });
   });
 
+  test('adding the tare and initial weight to a spool without a tare keeps its usage', async () => {
+    const spool = await createSpool({ weights: { ...WEIGHTS, spoolWeightG: null } });
+    const weights = { ...getSpoolFields(spool).weights, initialWeightG: 1000, spoolWeightG: 250 };
+    expect(await saveForm(spool, { weights })).toMatchObject({
+      record: { usedWeightG: 200, remainingWeightG: 800 },
+      unstoredFields: [],
+    });
+  });
+
   test('editing the used weight while a printer changed it is a conflict', async () => {
     const spool = await createSpool();
     await consumeFiveGrams(spool);

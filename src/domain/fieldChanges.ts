@@ -7,7 +7,8 @@ import {
 } from './fieldComparison';
 import { getCommentText, setCommentText } from './printerTag';
 import type { ExtraUpdate, SpoolFields, SpoolWeights } from './recordFields';
-import { isSameWeight } from './spoolWeights';
+import type { SpoolDetails } from './records';
+import { isSameWeight, roundWeight } from './spoolWeights';
 
 /** Returns the whole map to store, or `null` if the form changed no key. */
 function mergeExtra(
@@ -84,4 +85,24 @@ export function hasUsedWeightConflict(
     !isSameWeight(loaded.usedWeightG, current.usedWeightG) &&
     !isSameWeight(edited.usedWeightG, current.usedWeightG)
   );
+}
+
+/**
+ * FilaMan tracks only the remaining weight of a spool without an initial weight and reports none as
+ * used. Returns `weights` with the used weight that keeps this remaining weight when an edit adds
+ * the initial weight.
+ */
+export function includeUnreportedUsage(
+  weights: SpoolWeights,
+  { spool, filament }: SpoolDetails,
+): SpoolWeights {
+  const { initialWeightG } = weights;
+  const { remainingWeightG } = spool;
+  const isUsageUnreported =
+    spool.initialWeightG === null &&
+    spool.usedWeightG === 0 &&
+    weights.usedWeightG === 0 &&
+    !isSameWeight(remainingWeightG, filament.netWeightG);
+  if (!isUsageUnreported || initialWeightG === null || remainingWeightG === null) return weights;
+  return { ...weights, usedWeightG: roundWeight(Math.max(0, initialWeightG - remainingWeightG)) };
 }

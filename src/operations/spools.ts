@@ -1,5 +1,9 @@
 import { getDuplicateSpoolFields, getSpoolFields } from '../domain/editableFields';
-import { getSpoolChanges, hasUsedWeightConflict } from '../domain/fieldChanges';
+import {
+  getSpoolChanges,
+  hasUsedWeightConflict,
+  includeUnreportedUsage,
+} from '../domain/fieldChanges';
 import type { InventoryRepository } from '../domain/inventoryRepository';
 import {
   type PrinterLabelError,
@@ -16,7 +20,12 @@ import {
   type PendingCreate,
 } from './createRecords';
 import { type DeletedRecord, deleteRecord } from './deleteRecord';
-import { getSpoolAccess, type RecordIdentity, refetchRecord } from './recordAccess';
+import {
+  getSpoolAccess,
+  type RecordIdentity,
+  refetchRecord,
+  refetchSpoolDetails,
+} from './recordAccess';
 import { applyChanges, type EditOutcome, type SavedRecord } from './updateRecord';
 
 /** On a resend, `count` is the number still missing, the one of `pendingAttempt` included. */
@@ -55,12 +64,14 @@ export async function editSpool(
   if (Object.keys(getSpoolChanges(loaded, edited, loaded)).length === 0) {
     return { kind: 'unchanged' };
   }
-  const access = getSpoolAccess(repository);
-  const current = await refetchRecord(access, spool);
+  const details = await refetchSpoolDetails(repository, spool);
+  const current = details.spool;
   if (hasUsedWeightConflict(loaded.weights, edited.weights, current)) {
     return { kind: 'weightConflict', record: current };
   }
-  return applyChanges(access, current, getSpoolChanges(loaded, edited, getSpoolFields(current)));
+  const changes = getSpoolChanges(loaded, edited, getSpoolFields(current));
+  if (changes.weights) changes.weights = includeUnreportedUsage(changes.weights, details);
+  return applyChanges(getSpoolAccess(repository), current, changes);
 }
 
 async function updateSpool(
