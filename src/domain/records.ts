@@ -77,15 +77,18 @@ export interface SpoolDetails extends FilamentDetails {
 
 export type RecordKind = 'spool' | 'filament' | 'vendor';
 
-export type ExtraFieldType =
-  | 'text'
-  | 'integer'
-  | 'integer_range'
-  | 'float'
-  | 'float_range'
-  | 'datetime'
-  | 'boolean'
-  | 'choice';
+export const EXTRA_FIELD_TYPES = [
+  'text',
+  'integer',
+  'integer_range',
+  'float',
+  'float_range',
+  'datetime',
+  'boolean',
+  'choice',
+] as const;
+
+export type ExtraFieldType = (typeof EXTRA_FIELD_TYPES)[number];
 
 export interface ExtraFieldDefinition {
   key: string;

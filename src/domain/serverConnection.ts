@@ -21,3 +21,8 @@ export interface ServerConnection extends ServerAddress {
   serverVersion: string;
   lastCheckedAt: number;
 }
+
+/** Identifies the inventory that a cache or history belongs to. */
+export function getServerId({ baseUrl, apiPrefix }: ServerConnection): string {
+  return baseUrl + apiPrefix;
+}

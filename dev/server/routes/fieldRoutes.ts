@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { EXTRA_FIELD_TYPES } from '../../../src/domain/records';
 import type { RecordKind } from '../../../src/domain/records';
 import { createFilamanError, createOkReply, type Reply } from '../replies';
 import { omitNulls } from '../serializers';
@@ -8,16 +9,7 @@ import type { Route, RouteRequest } from './route';
 const fieldSchema = z.object({
   name: z.string().min(1),
   order: z.int().default(0),
-  field_type: z.enum([
-    'text',
-    'integer',
-    'integer_range',
-    'float',
-    'float_range',
-    'datetime',
-    'boolean',
-    'choice',
-  ]),
+  field_type: z.enum(EXTRA_FIELD_TYPES),
   unit: z.string().nullish(),
   default_value: z.string().nullish(),
   choices: z.array(z.string()).nullish(),

@@ -1,5 +1,5 @@
 import { createSpoolSchema, filamentSchema, vendorSchema } from '../schemas/recordSchemas';
-import { parseTimestamp } from '../schemas/wireValues';
+import { parseTimestamp } from '../../domain/timestamp';
 
 const parseSpool = (fields) =>
   createSpoolSchema().parse({ id: 12, filament: { id: 3 }, ...fields }).spool;

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import type { ExtraFieldDefinition, RecordKind } from '../../domain/records';
+import {
+  EXTRA_FIELD_TYPES,
+  type ExtraFieldDefinition,
+  type RecordKind,
+} from '../../domain/records';
 import type { HttpClient } from '../httpClient';
 import { ignoreMissingEndpoint } from '../responseErrors';
 import { listSchema, parseBody, parseReadableItems } from '../schemas/parsing';
@@ -9,16 +13,7 @@ const definitionSchema = z.object({
   key: z.string(),
   name: z.string(),
   order: z.number().nullish(),
-  field_type: z.enum([
-    'text',
-    'integer',
-    'integer_range',
-    'float',
-    'float_range',
-    'datetime',
-    'boolean',
-    'choice',
-  ]),
+  field_type: z.enum(EXTRA_FIELD_TYPES),
   unit: z.string().nullish(),
   default_value: z.string().nullish(),
   choices: z.array(z.string()).nullish(),

@@ -4,7 +4,8 @@ import { z } from 'zod';
 import type { FilamentDetails, Spool, SpoolDetails, Vendor } from '../../domain/records';
 import { roundWeight } from '../../domain/spoolWeights';
 import { normalizeTagUid } from '../../domain/tagUid';
-import { parseColor, parseExtraValues, parseTimestamp } from './wireValues';
+import { parseTimestamp } from '../../domain/timestamp';
+import { parseColor, parseExtraValues } from './wireValues';
 
 const optionalText = z.string().nullish();
 const optionalNumber = z.number().nullish();
