@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const forms = defineMessages({ en: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const spoolDetail = defineMessages({ en: {}, de: {} });

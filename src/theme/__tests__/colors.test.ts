@@ -1,0 +1,38 @@
+import { parseRgba } from '../../domain/color';
+import { THEME_COLORS } from '../colors';
+
+const TEXT_ROLES = [
+  'text',
+  'textSecondary',
+  'textMuted',
+  'accentText',
+  'success',
+  'info',
+  'warning',
+  'danger',
+];
+const SURFACE_ROLES = ['background', 'card', 'surfaceRaised'];
+const ROLE_PAIRS = [
+  ...TEXT_ROLES.flatMap((text) => SURFACE_ROLES.map((surface) => [text, surface])),
+  ['onAccent', 'accent'],
+  ['onDanger', 'danger'],
+  ['accentText', 'accentSoft'],
+  ['textMuted', 'accentSoft'],
+];
+
+function getLuminance(color) {
+  const { red, green, blue } = parseRgba(color.slice(1));
+  const [r, g, b] = [red, green, blue].map((channel) => {
+    const value = channel / 255;
+    return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * r + 0.7152 * g + 0.0722 * b;
+}
+
+describe.each(['light', 'dark'])('%s theme', (scheme) => {
+  test.each(ROLE_PAIRS)('%s on %s has a contrast of at least 4.5', (text, surface) => {
+    const luminances = [text, surface].map((role) => getLuminance(THEME_COLORS[scheme][role]));
+    const contrast = (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+    expect(contrast).toBeGreaterThanOrEqual(4.5);
+  });
+});
