@@ -3,6 +3,8 @@ import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { addNetworkStateListener, type NetworkStateType } from 'expo-network';
 import * as SplashScreen from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance } from 'react-native';
 
 import appConfig from '../../../app.json';
 import type { Device } from '../device';
@@ -15,13 +17,13 @@ const HAPTIC_TYPES = {
 // Must run at module load, before the first render, to keep the splash until `hideSplashScreen`.
 void SplashScreen.preventAutoHideAsync();
 
-function subscribeToReconnect(listener: () => void): () => void {
+function subscribeToNetworkChange(listener: () => void): () => void {
   let connectedType: NetworkStateType | undefined;
   const subscription = addNetworkStateListener(({ isConnected, type }) => {
     // `isInternetReachable` is ignored: a home server is reachable on Wi-Fi without internet.
     const previousType = connectedType;
     connectedType = isConnected ? type : undefined;
-    if (isConnected && type !== previousType) listener();
+    if (connectedType !== previousType || !isConnected) listener();
   });
   return () => subscription.remove();
 }
@@ -35,5 +37,9 @@ export const device: Device = {
     notificationAsync(HAPTIC_TYPES[kind]).catch(() => undefined);
   },
   hideSplashScreen: () => SplashScreen.hide(),
-  subscribeToReconnect,
+  applyTheme(preference, backgroundColor) {
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+    void setBackgroundColorAsync(backgroundColor);
+  },
+  subscribeToNetworkChange,
 };
