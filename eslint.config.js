@@ -2,7 +2,7 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const TEST_FILES = ['**/__tests__/**', '**/*.test.{ts,tsx}'];
+const TEST_FILES = ['**/__tests__/**', '**/*.test.{ts,tsx}', 'dev/browser/{scenes,flows}/**'];
 
 // A layer imports only from layers listed after it.
 const LAYERS = [
@@ -16,9 +16,14 @@ const LAYERS = [
 const layerZones = LAYERS.flatMap((directories, layerIndex) =>
   directories.map((directory) => ({
     target: `./src/${directory}`,
-    from: ['App.tsx', 'navigation', ...LAYERS.slice(0, layerIndex).flat()].map(
-      (path) => `./src/${path}`,
-    ),
+    // Every layer may read the route types.
+    from: [
+      'App.*',
+      'navigation/!(routes.ts)',
+      ...LAYERS.slice(0, layerIndex)
+        .flat()
+        .map((name) => `${name}/**`),
+    ].map((path) => `./src/${path}`),
   })),
 );
 

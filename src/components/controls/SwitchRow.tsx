@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+import { useColors } from '../../theme/themeContext';
+import { ListRow, type ListRowProps } from './ListRow';
+
+interface SwitchRowProps extends Pick<ListRowProps, 'label' | 'detail' | 'icon' | 'isDisabled'> {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}
+
+/** The whole row is the switch, for touch and for screen readers. */
+export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps): ReactElement {
+  const colors = useColors();
+  return (
+    <ListRow
+      {...row}
+      role="switch"
+      isChecked={isOn}
+      onPress={() => onChange(!isOn)}
+      trailing={
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={isOn}
+            trackColor={{ false: colors.neutralFill, true: colors.accent }}
+            thumbColor={colors.switchThumb}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_ROW_HEIGHT, spacing } from '../../theme/metrics';
+import { AppText } from '../controls/AppText';
+import { Badge } from '../controls/Badge';
+import { Touchable, type PressProps } from '../controls/Touchable';
+
+interface RecordRowProps extends PressProps {
+  leading: ReactNode;
+  title: string;
+  badge?: string | null;
+  /** One line of metadata. */
+  subtitle: ReactNode;
+  /** A further line under the metadata. */
+  footnote?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The layout of a spool, filament, manufacturer or location row. `label` is its whole sentence. */
+export function RecordRow({
+  leading,
+  title,
+  badge,
+  subtitle,
+  footnote,
+  trailing,
+  ...press
+}: RecordRowProps): ReactElement {
+  return (
+    <Touchable {...press} style={styles.row}>
+      {leading}
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <AppText preset="rowTitle" numberOfLines={1} style={styles.title}>
+            {title}
+          </AppText>
+          {badge ? (
+            <View style={styles.badge}>
+              <Badge text={badge} />
+            </View>
+          ) : null}
+        </View>
+        <AppText preset="caption" color="textMuted" numberOfLines={1}>
+          {subtitle}
+        </AppText>
+        {footnote}
+      </View>
+      {trailing}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flexShrink: 1 },
+  badge: { maxWidth: '45%' },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { MIN_ROW_HEIGHT, radii, spacing } from '../../theme/metrics';
+import { useColors } from '../../theme/themeContext';
+import { RowGroup } from './Card';
+
+interface SkeletonBlockProps {
+  width: DimensionValue;
+  height: number;
+}
+
+export function SkeletonBlock({ width, height }: SkeletonBlockProps): ReactElement {
+  const backgroundColor = useColors().surfaceRaised;
+  const borderRadius = width === height ? radii.pill : radii.chip;
+  return <View style={{ width, height, borderRadius, backgroundColor }} />;
+}
+
+/** Stands in for a card of rows while they load. */
+export function SkeletonRows({ rowCount }: { rowCount: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      <RowGroup>
+        {Array.from({ length: rowCount }, (_, index) => (
+          <View key={index} style={styles.row}>
+            <SkeletonBlock width={40} height={40} />
+            <View style={styles.lines}>
+              <SkeletonBlock width={index % 2 === 0 ? '60%' : '45%'} height={14} />
+              <SkeletonBlock width="80%" height={10} />
+            </View>
+            <SkeletonBlock width={56} height={18} />
+          </View>
+        ))}
+      </RowGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    height: MIN_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  lines: { flex: 1, gap: spacing.sm },
+});

@@ -1,0 +1,6 @@
+import { FORMATTERS, type Formatters } from '../i18n/formatters';
+import { useSetting } from './appContext';
+
+export function useFormatters(): Formatters {
+  return FORMATTERS[useSetting('language')];
+}

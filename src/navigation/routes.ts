@@ -1,0 +1,51 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SpoolFilter } from '../domain/spoolFilter';
+
+export type TabParams = {
+  Dashboard: undefined;
+  /** `filter` replaces the current filters and clears the search. */
+  Spools: { filter?: Partial<SpoolFilter> } | undefined;
+  Catalog: undefined;
+  Scan: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Onboarding: undefined;
+  ServerSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Paywall: undefined;
+
+  SpoolDetail: { spoolId: number };
+  FilamentDetail: { filamentId: number };
+  VendorDetail: { vendorId: number };
+  LocationDetail: { name: string };
+
+  /** Edits `spoolId`, or adds a spool with `filamentId` and `location` prefilled. */
+  SpoolForm: { spoolId?: number; filamentId?: number; location?: string } | undefined;
+  /** Edits `filamentId`, or adds a filament: a copy of `templateId`, or one of `vendorId`. */
+  FilamentForm: { filamentId?: number; templateId?: number; vendorId?: number } | undefined;
+  /** Edits `vendorId`, or adds a manufacturer. */
+  VendorForm: { vendorId?: number } | undefined;
+
+  WriteTag: { spoolId: number };
+};
+
+export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
+  StackParams,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  NativeStackScreenProps<StackParams>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types `useNavigation()` by declaration merging
+    interface RootParamList extends StackParams {}
+  }
+}
