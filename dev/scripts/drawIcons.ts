@@ -1,8 +1,7 @@
 /** Renders the app icons and splash images in assets/ from one drawing of the spool gauge. */
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
-import { chromium } from 'playwright-core';
+import { launchChromium } from '../browser/chromium';
 
 const IMAGE_SIZE = 1024;
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets');
@@ -73,8 +72,7 @@ function drawSpool({ palette, scale }: Image): string {
 }
 
 async function drawIcons(): Promise<void> {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await launchChromium();
   try {
     const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
     for (const image of IMAGES) {

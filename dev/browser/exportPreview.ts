@@ -1,0 +1,3 @@
+import { runExpo } from '../scripts/expoCli';
+
+void runExpo(['export', 'dev', '--platform', 'web']);

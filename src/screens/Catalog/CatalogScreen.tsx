@@ -1,0 +1,3 @@
+export function CatalogScreen(): null {
+  return null;
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/controls/AppText';
+import { Touchable } from '../../../components/controls/Touchable';
+import { LevelBar } from '../../../components/drawings/LevelBar';
+import { Card } from '../../../components/layout/Card';
+import type { StockGroup } from '../../../domain/stockSummary';
+import { useInventoryState } from '../../../hooks/appContext';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useOpenSpoolList } from '../../../hooks/useOpenSpoolList';
+import { getVendorName } from '../../../i18n/recordLabels';
+import { MIN_TOUCH_SIZE, spacing } from '../../../theme/metrics';
+import { useCollapsedList } from '../hooks/useCollapsedList';
+
+/** `vendors` is ordered heaviest first. */
+export function VendorsCard({ vendors }: { vendors: StockGroup<number | null>[] }): ReactElement {
+  const { t } = useTranslation();
+  const { formatWeight } = useFormatters();
+  const openSpoolList = useOpenSpoolList();
+  const vendorsById = useInventoryState((state) => state.inventory.vendors);
+  const { visibleItems, toggle } = useCollapsedList(vendors);
+  const maxWeightG = vendors[0]?.weightG ?? 0;
+
+  return (
+    <Card title={t('dashboard.vendors')} style={styles.card}>
+      {visibleItems.map(({ key: vendorId, spoolCount, weightG }) => {
+        const name = getVendorName(vendorId === null ? null : vendorsById.get(vendorId), t);
+        const count = t('common.spoolCount', { count: spoolCount });
+        return (
+          <Touchable
+            key={String(vendorId)}
+            label={`${name}, ${count}, ${formatWeight(weightG)}`}
+            hint={t('dashboard.openListHint')}
+            onPress={() => openSpoolList({ vendorIds: [vendorId] })}
+            style={styles.row}
+          >
+            <View style={styles.line}>
+              <AppText preset="bodyStrong" numberOfLines={1} style={styles.name}>
+                {name}
+              </AppText>
+              <AppText preset="caption" color="textMuted">
+                {count}
+              </AppText>
+              <AppText preset="figure" style={styles.weight}>
+                {formatWeight(weightG)}
+              </AppText>
+            </View>
+            <LevelBar fraction={maxWeightG > 0 ? weightG / maxWeightG : 0} color="textMuted" />
+          </Touchable>
+        );
+      })}
+      {toggle}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', gap: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
+  weight: { minWidth: 54, fontSize: 16, textAlign: 'right' },
+});

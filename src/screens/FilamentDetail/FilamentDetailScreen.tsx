@@ -1,0 +1,3 @@
+export function FilamentDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FilamentFormScreen(): null {
+  return null;
+}

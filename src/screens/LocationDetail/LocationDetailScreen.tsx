@@ -1,0 +1,3 @@
+export function LocationDetailScreen(): null {
+  return null;
+}

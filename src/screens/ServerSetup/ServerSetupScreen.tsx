@@ -1,0 +1,3 @@
+export function ServerSetupScreen(): null {
+  return null;
+}

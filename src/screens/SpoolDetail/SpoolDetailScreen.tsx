@@ -1,0 +1,3 @@
+export function SpoolDetailScreen(): null {
+  return null;
+}

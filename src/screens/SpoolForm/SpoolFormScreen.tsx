@@ -1,0 +1,3 @@
+export function SpoolFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VendorDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VendorFormScreen(): null {
+  return null;
+}

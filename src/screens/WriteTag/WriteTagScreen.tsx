@@ -1,0 +1,3 @@
+export function WriteTagScreen(): null {
+  return null;
+}
