@@ -1,10 +1,10 @@
 import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { InventoryError } from '../domain/inventoryError';
+import { parseJson } from '../domain/jsonText';
 import type { ApiPrefix, ServerAddress } from '../domain/serverConnection';
 import type { FetchFunction } from '../services/http';
 import { createResponseError } from './responseErrors';
-import { parseJson } from './schemas/parsing';
 import { createTransportError } from './transportErrors';
 
 export interface HttpOptions {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { InventoryError, type InventoryErrorCode } from '../domain/inventoryError';
-import { parseJson } from './schemas/parsing';
+import { parseJson } from '../domain/jsonText';
 import { getDomainFieldName } from './schemas/requestBodies';
 
 const MAX_PLAIN_TEXT_LENGTH = 300;

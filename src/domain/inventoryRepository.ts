@@ -7,6 +7,7 @@ import type {
   SpoolDetails,
   Vendor,
 } from './records';
+import type { SpoolQuery } from './spoolQuery';
 
 export interface SyncProgress {
   loadedCount: number;
@@ -14,8 +15,6 @@ export interface SyncProgress {
   /** The spools of the pages loaded so far, with their filaments and vendors. */
   records: InventoryRecords;
 }
-
-export type SpoolQuery = { filamentId: number } | { location: string };
 
 /**
  * Access to one inventory. Every method rejects with an `InventoryError`, and no write is retried.

@@ -1,5 +1,5 @@
 /** Returns `undefined` when `text` is not JSON. */
-export function parseJsonText(text: string): unknown {
+export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {

@@ -1,6 +1,6 @@
 /** Reads OpenSpool payloads in the variants that other apps write. An invalid field becomes `null`. */
 import { normalizeHexColor, parseRgba } from './color';
-import { isJsonObject, parseJsonText } from './jsonText';
+import { isJsonObject, parseJson } from './jsonText';
 import { parseRecordId } from './scannedCode';
 
 export const OPENSPOOL_PROTOCOL = 'openspool';
@@ -56,7 +56,7 @@ function readAlpha(value: unknown): number | null {
 }
 
 export function parseOpenSpoolPayload(json: string): OpenSpoolPayload | null {
-  const fields = parseJsonText(json);
+  const fields = parseJson(json);
   if (!isJsonObject(fields) || fields.protocol !== OPENSPOOL_PROTOCOL) return null;
 
   const hexes = [fields.color_hex, fields.additional_color_hexes]

@@ -2,7 +2,7 @@
  * A spool can hold tag UIDs in three fields: `lotNr`, the server's `tagUids` and `extra.card_uids`.
  * Every `uid` parameter is normalised (see `normalizeTagUid`).
  */
-import { parseJsonText } from './jsonText';
+import { parseJson } from './jsonText';
 import type { SpoolFields } from './recordFields';
 import type { Spool } from './records';
 import { normalizeTagUid } from './tagUid';
@@ -29,7 +29,7 @@ function isUidEntry(entry: string): boolean {
 }
 
 function getCardUidList(spool: Spool): string | null {
-  const value = parseJsonText(spool.extra.card_uids ?? 'null');
+  const value = parseJson(spool.extra.card_uids ?? 'null');
   return typeof value === 'string' ? value : null;
 }
 

@@ -1,4 +1,4 @@
-import { isJsonObject, parseJsonText } from './jsonText';
+import { isJsonObject, parseJson } from './jsonText';
 import { decodeUtf8, TNF, type NdefRecord } from './ndefRecord';
 import {
   OPENSPOOL_MIME_TYPE,
@@ -38,7 +38,7 @@ function classifyJson(json: string): TagContent {
   const payload = parseOpenSpoolPayload(json);
   if (payload) return { kind: 'openSpool', ...payload };
 
-  const fields = parseJsonText(json);
+  const fields = parseJson(json);
   if (fields === undefined) return { kind: 'damaged' };
   if (!isJsonObject(fields)) return { kind: 'unrecognized' };
   const spoolId = readSpoolId(fields);

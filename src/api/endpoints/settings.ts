@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { parseJson } from '../../domain/jsonText';
 import type { HttpClient } from '../httpClient';
 import { ignoreMissingEndpoint } from '../responseErrors';
-import { parseBody, parseJson } from '../schemas/parsing';
+import { parseBody } from '../schemas/parsing';
 
 const settingSchema = z.object({ value: z.string() });
 const currencySchema = z

@@ -1,7 +1,7 @@
 import { hasErrorCode } from '../../domain/inventoryError';
-import type { SpoolQuery } from '../../domain/inventoryRepository';
 import type { SpoolFields, UsageAmount } from '../../domain/recordFields';
 import type { SpoolDetails } from '../../domain/records';
+import { matchesSpoolQuery, type SpoolQuery } from '../../domain/spoolQuery';
 import type { HttpClient, QueryParameters } from '../httpClient';
 import { parseBody } from '../schemas/parsing';
 import { createSpoolSchema } from '../schemas/recordSchemas';
@@ -31,16 +31,13 @@ export function fetchSpoolListing(
 /** Selects a superset of the matches: exact text filters differ between servers. */
 function buildServerFilter(query: SpoolQuery): QueryParameters {
   if ('filamentId' in query) return { 'filament.id': query.filamentId };
+  if ('tagUid' in query) return { tag: query.tagUid };
   return FILTER_SYNTAX.test(query.location) ? {} : { location: query.location };
 }
 
 export async function listSpools(client: HttpClient, query: SpoolQuery): Promise<SpoolDetails[]> {
   const { items } = await fetchSpoolListing(client, { query: buildServerFilter(query) });
-  return items.filter(({ spool }) =>
-    'filamentId' in query
-      ? spool.filamentId === query.filamentId
-      : spool.location === query.location,
-  );
+  return items.filter(({ spool }) => matchesSpoolQuery(spool, query));
 }
 
 export async function getSpool(client: HttpClient, id: number): Promise<SpoolDetails> {

@@ -2,15 +2,6 @@ import { z } from 'zod';
 
 import { InventoryError } from '../../domain/inventoryError';
 
-/** Returns `undefined` when `text` is not JSON. */
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 export function parseBody<Result>(schema: z.ZodType<Result>, body: unknown): Result {
   const result = schema.safeParse(body);
   if (result.success) return result.data;
