@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { parseJsonText } from '../domain/jsonText';
+import { parseJson } from '../domain/jsonText';
 import type { ExtraFieldDefinition } from '../domain/records';
 import { parseTimestamp } from '../domain/timestamp';
 import type { Formatters } from './formatters';
@@ -11,7 +11,7 @@ export function describeExtraValue(
   { formatNumber, formatDateTime }: Formatters,
   t: TFunction,
 ): string | null {
-  const value = parseJsonText(json);
+  const value = parseJson(json);
   const appendUnit = (text: string): string =>
     definition?.unit ? `${text}\u00A0${definition.unit}` : text;
   const formatBound = (bound: unknown): string =>
