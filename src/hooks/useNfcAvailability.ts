@@ -1,0 +1,9 @@
+import type { NfcAvailability } from '../services/nfcClient';
+import { useDependencies } from './appContext';
+import { useForegroundValue } from './useForegroundValue';
+
+/** Returns `null` until the first check completes. Checks again when the app becomes active. */
+export function useNfcAvailability(): NfcAvailability | null {
+  const [availability] = useForegroundValue(useDependencies().nfc.getAvailability);
+  return availability;
+}
