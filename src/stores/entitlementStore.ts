@@ -12,8 +12,12 @@ const entitlementSchema = z.object({
   productId: z.string().nullable(),
 });
 
+export type TransactionKind = 'purchase' | 'restore';
+
 export interface EntitlementState {
   entitlement: Entitlement;
+  /** The transaction in progress. It outlives the screen that started it. */
+  transaction: TransactionKind | null;
   /** Keeps the cached entitlement when the store cannot be reached. */
   refresh(): Promise<void>;
   /** Rejects with a `BillingError` and leaves the entitlement unchanged. */
@@ -37,16 +41,29 @@ export async function loadEntitlementStore(
       return entitlement;
     }
 
+    async function runTransaction(
+      transaction: TransactionKind,
+      request: () => Promise<Entitlement>,
+    ): Promise<Entitlement> {
+      set({ transaction });
+      try {
+        return saveEntitlement(await request());
+      } finally {
+        set({ transaction: null });
+      }
+    }
+
     return {
       entitlement: cachedEntitlement ?? NO_ENTITLEMENT,
+      transaction: null,
       async refresh() {
         const entitlementBefore = get().entitlement;
         const status = await billing.getStatus().catch(() => null);
         // A purchase that finished meanwhile is newer than this status.
         if (status && get().entitlement === entitlementBefore) saveEntitlement(status);
       },
-      purchase: async (plan) => saveEntitlement(await billing.purchase(plan)),
-      restore: async () => saveEntitlement(await billing.restore()),
+      purchase: (plan) => runTransaction('purchase', () => billing.purchase(plan)),
+      restore: () => runTransaction('restore', () => billing.restore()),
     };
   });
 }

@@ -1,3 +1,4 @@
+import type { FilamentColor } from '../domain/records';
 import type { SpoolStatus } from '../domain/spoolStatus';
 
 export type ColorScheme = 'light' | 'dark';
@@ -85,3 +86,11 @@ export const STATUS_COLORS: Record<SpoolStatus, { text: ColorRole; fill: ColorRo
 
 /** Series colours of the material chart, distinct from the status colours. */
 export const CHART_COLORS = ['#8B7CF6', '#14B8A6', '#EC6AAE', '#C99A2E', '#5BB8E8'];
+
+/** Filament colours of the spools drawn on Onboarding and the Paywall, as a server stores them. */
+export const ILLUSTRATION_COLORS = {
+  amber: { hexes: ['FFC72C'], direction: null },
+  teal: { hexes: ['17A9A3'], direction: null },
+  sunset: { hexes: ['FFB020', 'F0407A', '7B4BE0'], direction: 'longitudinal' },
+  tricolor: { hexes: ['2F7DF6', 'E040A0', 'F2CE3A'], direction: 'coaxial' },
+} satisfies Record<string, FilamentColor>;
