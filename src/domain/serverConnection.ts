@@ -26,3 +26,7 @@ export interface ServerConnection extends ServerAddress {
 export function getServerId({ baseUrl, apiPrefix }: ServerConnection): string {
   return baseUrl + apiPrefix;
 }
+
+export function isSameServer(first: ServerConnection, second: ServerConnection): boolean {
+  return getServerId(first) === getServerId(second);
+}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import {
   getSubscriptionStatus,
@@ -43,10 +44,12 @@ export function useSubscription(): Subscription {
   const status = useStore(store, (state) => getSubscriptionStatus(state.entitlement, Date.now()));
 
   async function runTransaction(
+    kind: TransactionKind,
     request: () => Promise<Entitlement>,
     outcomes: { active: TransactionOutcome; inactive: TransactionOutcome },
   ): Promise<TransactionOutcome | null> {
     if (store.getState().transaction) return null;
+    AccessibilityInfo.announceForAccessibility(t(`paywall.progress.${kind}`));
     const outcome = await request().then(
       (result) =>
         getSubscriptionStatus(result, Date.now()) === 'active'
@@ -73,7 +76,8 @@ export function useSubscription(): Subscription {
     statusDetail: describeStatus(),
     transaction,
     purchase: (plan) =>
-      runTransaction(() => purchase(plan), { active: 'purchased', inactive: 'failed' }),
-    restore: () => runTransaction(restore, { active: 'restored', inactive: 'nothingToRestore' }),
+      runTransaction('purchase', () => purchase(plan), { active: 'purchased', inactive: 'failed' }),
+    restore: () =>
+      runTransaction('restore', restore, { active: 'restored', inactive: 'nothingToRestore' }),
   };
 }

@@ -34,15 +34,23 @@ export async function readConnection({
   return { ...connection, headers: secret?.baseUrl === connection.baseUrl ? secret.headers : [] };
 }
 
+/** A rejected write leaves the previous connection saved. */
 export async function writeConnection(
   { storage, secretStorage }: Storages,
   { headers, ...connection }: ServerConnection,
 ): Promise<void> {
+  const previousJson = await storage.getItem(CONNECTION_KEY);
   await storage.setItem(CONNECTION_KEY, JSON.stringify(connection));
-  await secretStorage.setItem(
-    HEADERS_KEY,
-    JSON.stringify({ baseUrl: connection.baseUrl, headers }),
-  );
+  try {
+    await secretStorage.setItem(
+      HEADERS_KEY,
+      JSON.stringify({ baseUrl: connection.baseUrl, headers }),
+    );
+  } catch (error) {
+    if (previousJson === null) await storage.multiRemove([CONNECTION_KEY]);
+    else await storage.setItem(CONNECTION_KEY, previousJson);
+    throw error;
+  }
 }
 
 export async function removeConnection({ storage, secretStorage }: Storages): Promise<void> {

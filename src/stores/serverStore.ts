@@ -1,6 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { detectServer } from '../api/detectServer';
-import { getServerId, type ServerAddress, type ServerConnection } from '../domain/serverConnection';
+import {
+  isSameServer,
+  type ServerAddress,
+  type ServerConnection,
+} from '../domain/serverConnection';
 import type { AppDependencies } from '../services/appDependencies';
 import { readConnection, removeConnection, writeConnection } from './connectionStorage';
 import { clearStoredHistory } from './historyStore';
@@ -72,7 +76,7 @@ export async function loadServerStore(
       async connectServer(connection) {
         const previousConnection = get().connection;
         await writeConnection(services, connection);
-        if (previousConnection && getServerId(previousConnection) !== getServerId(connection)) {
+        if (previousConnection && !isSameServer(previousConnection, connection)) {
           await clearServerData();
         }
         settings.setState({ demoMode: false });
@@ -85,7 +89,7 @@ export async function loadServerStore(
         const result = await testServer(connection);
         if ('failure' in result || get().connection !== connection) return result;
 
-        if (getServerId(result.connection) === getServerId(connection)) {
+        if (isSameServer(result.connection, connection)) {
           set({ connection: result.connection });
           await writeConnection(services, result.connection).catch(services.onStorageError);
         }

@@ -1,3 +1,86 @@
 import { defineMessages } from '../defineMessages';
 
-export const settings = defineMessages({ en: {}, de: {} });
+export const settings = defineMessages({
+  en: {
+    server: {
+      title: 'Server',
+      address: 'Address',
+      api: 'API',
+      version: 'Server version',
+      lastCheck: 'Last checked',
+      connectDetail: 'Use your own Spoolman or FilaMan',
+      retest: 'Test connection',
+      moved: 'The server’s API has changed',
+      movedDetail: 'Open “Edit server” and save it again.',
+      disconnect: 'Disconnect',
+      disconnectTitle: 'Disconnect from this server?',
+      disconnectMessage:
+        'The address, token, offline copy and usage history are removed from this phone. Nothing is deleted on the server.',
+    },
+    appearance: 'Appearance',
+    themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    language: 'Language',
+    languages: { en: 'English', de: 'Deutsch' },
+    threshold: {
+      title: 'Stock warning',
+      label: 'Almost empty at or below',
+      negative: 'Enter 0 or more.',
+      affected_zero: 'No spool counts as almost empty.',
+      affected_one: '{{count, number}} spool counts as almost empty.',
+      affected_other: '{{count, number}} spools count as almost empty.',
+    },
+    subscription: {
+      title: 'Subscription',
+      free: 'Free version',
+      actions: { free: 'Get Pro', expired: 'Renew Pro', active: 'What’s included' },
+    },
+    demo: 'Demo mode',
+    demoDetail: 'Sample data in place of your server. Changes are gone when you leave.',
+    about: 'About',
+    appVersion: 'App version',
+    privacy: 'Privacy',
+    privacyStatement:
+      'Spoolsight has no account, cloud, adverts or tracking. Your inventory travels only between this phone and the server you connect. Settings, the offline copy and your usage history stay on this phone, and the camera’s picture is never saved or sent.',
+  },
+  de: {
+    server: {
+      title: 'Server',
+      address: 'Adresse',
+      api: 'API',
+      version: 'Serverversion',
+      lastCheck: 'Zuletzt geprüft',
+      connectDetail: 'Nutze dein eigenes Spoolman oder FilaMan',
+      retest: 'Verbindung testen',
+      moved: 'Die API des Servers hat sich geändert',
+      movedDetail: 'Öffne „Server bearbeiten“ und speichere ihn erneut.',
+      disconnect: 'Verbindung trennen',
+      disconnectTitle: 'Verbindung zum Server trennen?',
+      disconnectMessage:
+        'Adresse, Token, Offline-Kopie und Verlauf werden von diesem Handy entfernt. Auf dem Server wird nichts gelöscht.',
+    },
+    appearance: 'Darstellung',
+    themes: { system: 'System', light: 'Hell', dark: 'Dunkel' },
+    language: 'Sprache',
+    languages: { en: 'English', de: 'Deutsch' },
+    threshold: {
+      title: 'Bestandswarnung',
+      label: 'Fast leer bei höchstens',
+      negative: 'Gib 0 oder mehr ein.',
+      affected_zero: 'Keine Spule gilt als fast leer.',
+      affected_one: '{{count, number}} Spule gilt als fast leer.',
+      affected_other: '{{count, number}} Spulen gelten als fast leer.',
+    },
+    subscription: {
+      title: 'Abo',
+      free: 'Gratisversion',
+      actions: { free: 'Pro abonnieren', expired: 'Pro verlängern', active: 'Was enthalten ist' },
+    },
+    demo: 'Demomodus',
+    demoDetail: 'Beispieldaten statt deines Servers. Änderungen verfallen beim Beenden.',
+    about: 'Info',
+    appVersion: 'App-Version',
+    privacy: 'Datenschutz',
+    privacyStatement:
+      'Spoolsight kommt ohne Konto, Cloud, Werbung und Tracking aus. Dein Bestand wird nur zwischen diesem Handy und deinem Server übertragen. Einstellungen, Offline-Kopie und Verlauf bleiben auf diesem Handy. Das Kamerabild wird weder gespeichert noch gesendet.',
+  },
+});

@@ -10,12 +10,13 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { useAddSpool } from '../../hooks/useAddSpool';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useStockSummary } from '../../hooks/useStockSummary';
 import { DashboardSkeleton } from './components/DashboardSkeleton';
 import { MaterialsCard } from './components/MaterialsCard';
 import { AlmostEmptyCard, LoadedSpoolsCard } from './components/SpoolCards';
 import { StockCard } from './components/StockCard';
 import { VendorsCard } from './components/VendorsCard';
-import { useStockSummary, useSyncStatusText } from './hooks/useDashboardData';
+import { useSyncStatusText } from './hooks/useSyncStatusText';
 
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();

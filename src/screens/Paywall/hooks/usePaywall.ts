@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useSession, useStores } from '../../../hooks/appContext';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import {
   useSubscription,
   type Subscription,
@@ -37,7 +36,6 @@ export function usePaywall(): Paywall {
   const [isSlow, setIsSlow] = useState(false);
   const [isStoreUnavailable, setIsStoreUnavailable] = useState(false);
 
-  useAnnouncement(transaction && t(`paywall.progress.${transaction}`));
   useEffect(() => () => overlay.setState({ pendingWrite: null }), [overlay]);
   useEffect(() => {
     if (!transaction) return;

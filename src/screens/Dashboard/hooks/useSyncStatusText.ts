@@ -1,20 +1,6 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { summarizeStock, type StockSummary } from '../../../domain/stockSummary';
-import { useInventoryState, useSetting } from '../../../hooks/appContext';
+import { useInventoryState } from '../../../hooks/appContext';
 import { useFormatters } from '../../../hooks/useFormatters';
-
-/** Returns `null` until a sync has completed, so that partial totals never show. */
-export function useStockSummary(): StockSummary | null {
-  const spools = useInventoryState((state) =>
-    state.syncedAt === null ? null : state.inventory.spools,
-  );
-  const lowThresholdG = useSetting('lowThresholdG');
-  return useMemo(
-    () => spools && summarizeStock(spools.values(), lowThresholdG),
-    [spools, lowThresholdG],
-  );
-}
 
 export function useSyncStatusText(): string {
   const { t } = useTranslation();
