@@ -77,3 +77,9 @@ export function parseOpenSpoolPayload(json: string): OpenSpoolPayload | null {
     spoolId: readSpoolId(fields),
   };
 }
+
+/** The payload's colours as `RRGGBBAA`. */
+export function getPayloadHexes({ colors, alpha }: OpenSpoolPayload): string[] {
+  const alphaDigits = alpha.toString(16).padStart(2, '0').toUpperCase();
+  return colors.map((color) => color + alphaDigits);
+}

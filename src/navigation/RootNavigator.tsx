@@ -9,6 +9,7 @@ import { FilamentFormScreen } from '../screens/FilamentForm/FilamentFormScreen';
 import { LocationDetailScreen } from '../screens/LocationDetail/LocationDetailScreen';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
+import { ScannedTagScreen } from '../screens/ScannedTag/ScannedTagScreen';
 import { ServerSetupScreen } from '../screens/ServerSetup/ServerSetupScreen';
 import { SpoolDetailScreen } from '../screens/SpoolDetail/SpoolDetailScreen';
 import { SpoolFormScreen } from '../screens/SpoolForm/SpoolFormScreen';
@@ -72,6 +73,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="FilamentForm" component={FilamentFormScreen} />
               <Stack.Screen name="VendorForm" component={VendorFormScreen} />
               <Stack.Screen name="WriteTag" component={WriteTagScreen} />
+              <Stack.Screen name="ScannedTag" component={ScannedTagScreen} />
               {/* Not a native modal, which on iOS would cover toasts and block the next sheet. */}
               <Stack.Screen
                 name="Paywall"

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SpoolFilter } from '../domain/spoolFilter';
+import type { TagContent } from '../domain/tagContent';
 
 export type TabParams = {
   Dashboard: undefined;
@@ -31,6 +32,8 @@ export type StackParams = {
   VendorForm: { vendorId?: number } | undefined;
 
   WriteTag: { spoolId: number };
+  /** A tag whose UID is held by no spool, or by the several spools in `matchingIds`. */
+  ScannedTag: { uid: string; content: TagContent; matchingIds: number[] };
 };
 
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
