@@ -3,6 +3,7 @@ import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { isToday } from 'date-fns/isToday';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
+import type { UsageAmount } from '../domain/recordFields';
 import type { Language } from '../domain/settings';
 
 export interface Formatters {
@@ -18,6 +19,8 @@ export interface Formatters {
   formatKilograms(weightG: number): string;
   /** Grams below 1 kg, otherwise kilograms. */
   formatWeight(weightG: number): string;
+  /** An amount as it was typed: "12.25 g" or "3,400 mm". */
+  formatAmount(amount: UsageAmount): string;
   /** "227 m" */
   formatLength(lengthMm: number): string;
   formatPercent(fraction: number): string;
@@ -79,6 +82,7 @@ function createFormatters(language: Language): Formatters {
     formatDateTime,
     formatWeight: (weightG) =>
       weightG < 1000 ? formatWholeGrams(weightG) : formatKilograms(weightG),
+    formatAmount: ({ value, unit }) => `${formatNumber(value, 3)}\u00A0${unit}`,
     formatLength: (lengthMm) =>
       `${formatNumber(lengthMm / 1000, lengthMm < 10_000 ? 1 : 0)}\u00A0m`,
     formatPercent: (fraction) => formatWithOptions(fraction, { style: 'percent' }),

@@ -4,6 +4,7 @@ import { addHistoryEntry, type HistoryEntry } from '../domain/history';
 import type { ValueStorage } from './valueStorage';
 
 const HISTORY_KEY = 'history';
+const MAX_PRINTER_LABEL_COUNT = 20;
 
 const optionalNumber = z.number().nullable();
 
@@ -34,19 +35,28 @@ const entrySchema = z.object({
   }),
 });
 
-const historySchema = z.object({ serverId: z.string(), entries: z.array(entrySchema) });
+const historySchema = z.object({ serverId: z.string(), entries: z.array(entrySchema), printerLabels: z.array(z.string()) });
 
-export interface HistoryState {
+interface HistoryData {
   entries: HistoryEntry[];
+  /** Printers that this phone loaded or unloaded a spool for, most recent first. */
+  printerLabels: string[];
+}
+
+export interface HistoryState extends HistoryData {
+  addPrinterLabel(label: string): void;
   addEntry(entry: HistoryEntry): void;
   removeEntries(shouldRemove: (entry: HistoryEntry) => boolean): void;
 }
 
 export type HistoryStore = StoreApi<HistoryState>;
 
-export function createHistoryStore(initialEntries: HistoryEntry[]): HistoryStore {
+export function createHistoryStore(initial?: HistoryData): HistoryStore {
   return createStore<HistoryState>((set) => ({
-    entries: initialEntries,
+    entries: initial?.entries ?? [],
+    printerLabels: initial?.printerLabels ?? [],
+    addPrinterLabel: (label) =>
+      set(({ printerLabels }) => ({ printerLabels: [...new Set([label, ...printerLabels])].slice(0, MAX_PRINTER_LABEL_COUNT) })),
     addEntry: (entry) => set(({ entries }) => ({ entries: addHistoryEntry(entries, entry) })),
     removeEntries: (shouldRemove) =>
       set(({ entries }) => ({ entries: entries.filter((entry) => !shouldRemove(entry)) })),
@@ -60,9 +70,9 @@ export async function loadHistoryStore(
   signal: AbortSignal,
 ): Promise<HistoryStore> {
   const stored = await values.read(HISTORY_KEY, historySchema);
-  const store = createHistoryStore(stored?.serverId === serverId ? stored.entries : []);
-  const stopPersisting = store.subscribe(({ entries }) =>
-    values.write(HISTORY_KEY, { serverId, entries }),
+  const store = createHistoryStore(stored?.serverId === serverId ? stored : undefined);
+  const stopPersisting = store.subscribe(({ entries, printerLabels }) =>
+    values.write(HISTORY_KEY, { serverId, entries, printerLabels }),
   );
   signal.addEventListener('abort', stopPersisting);
   return store;

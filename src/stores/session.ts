@@ -43,7 +43,7 @@ export function openDemoSession(): Session {
   return {
     isDemo: true,
     inventory,
-    history: createHistoryStore([]),
+    history: createHistoryStore(),
     demoTrial: createStore(() => ({ isActive: false })),
     repository: trackRepository(repository, inventory),
     lifetime: new AbortController(),

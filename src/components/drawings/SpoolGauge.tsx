@@ -15,6 +15,7 @@ const HUB_HOLES = [
   { cx: 60.4, cy: 56 },
 ];
 const GROOVE_RADII = Array.from({ length: 13 }, (_, index) => 20 + index * 2.3);
+const FAINT_OPACITY = 0.28;
 const ANIMATION = { duration: 350 };
 
 /** The radius at which the wound area is `fraction` of a full spool's. */
@@ -33,10 +34,10 @@ function Layer({ children }: { children: ReactNode }): ReactElement {
 interface WindingProps {
   color: FilamentColor;
   fraction: number;
-  opacity?: number;
+  opacity: number;
 }
 
-function Winding({ color, fraction, opacity = 1 }: WindingProps): ReactElement {
+function Winding({ color, fraction, opacity }: WindingProps): ReactElement {
   const colors = useColors();
   // An empty winding shrinks a little further, so that no fringe shows around the hub.
   const scale = (fraction > 0 ? getWindingRadius(fraction) : HUB_RADIUS - 1) / DISC_RADIUS;
@@ -67,8 +68,8 @@ function Winding({ color, fraction, opacity = 1 }: WindingProps): ReactElement {
 interface SpoolGaugeProps {
   size: number;
   color: FilamentColor;
-  /** 0–1. */
-  fraction: number;
+  /** 0–1, or `null` for an unknown level, which is drawn as a faint full winding. */
+  fraction: number | null;
   /** A level drawn faintly behind `fraction`. */
   previousFraction?: number;
   /** The text equivalent. Without one the gauge is decorative. */
@@ -103,9 +104,9 @@ export function SpoolGauge({
         />
       </Layer>
       {previousFraction !== undefined && (
-        <Winding color={color} fraction={previousFraction} opacity={0.28} />
+        <Winding color={color} fraction={previousFraction} opacity={FAINT_OPACITY} />
       )}
-      <Winding color={color} fraction={fraction} />
+      <Winding color={color} fraction={fraction ?? 1} opacity={fraction === null ? FAINT_OPACITY : 1} />
       <Layer>
         <Circle {...DISC_CENTER} r={HUB_RADIUS} fill={colors.gaugeHub} {...outline} />
         <Circle {...DISC_CENTER} r={7.5} fill={colors.background} {...outline} />

@@ -1,3 +1,33 @@
-export function SpoolDetailScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/layout/EmptyState';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { useWriteGuard } from '../../hooks/useWriteGuard';
+import type { StackScreenProps } from '../../navigation/routes';
+import { SpoolContent } from './components/SpoolContent';
+import { useRefreshedSpool } from './hooks/useRefreshedSpool';
+
+export function SpoolDetailScreen({ navigation, route }: StackScreenProps<'SpoolDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const guardWrite = useWriteGuard();
+  const { spoolId } = route.params;
+  const entry = useRefreshedSpool(spoolId);
+  const edit = { label: t('common.edit'), ...guardWrite(() => navigation.navigate('SpoolForm', { spoolId })) };
+
+  return (
+    <>
+      <StackHeader title={t('records.spoolNumber', { id: spoolId })} action={entry && edit} />
+      {entry ? (
+        <SpoolContent entry={entry} />
+      ) : (
+        <ScrollContent>
+          <EmptyState title={t('errors.spoolNotFound')} message={t('spoolDetail.missingMessage')}>
+            <Button variant="secondary" label={t('common.back')} onPress={navigation.goBack} />
+          </EmptyState>
+        </ScrollContent>
+      )}
+    </>
+  );
 }

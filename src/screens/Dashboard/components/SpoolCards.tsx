@@ -6,9 +6,9 @@ import { RowGroup } from '../../../components/layout/Card';
 import type { AlmostEmptySpool, StockSummary } from '../../../domain/stockSummary';
 import { useOpenSpool } from '../../../hooks/useOpenSpool';
 import { useOpenSpoolList } from '../../../hooks/useOpenSpoolList';
-import { useCollapsedList } from '../hooks/useCollapsedList';
+import { useCollapsedList } from '../../../components/layout/useCollapsedList';
 
-const MAX_ALMOST_EMPTY_ROWS = 5;
+const COLLAPSED_ROW_COUNT = 5;
 
 export function AlmostEmptyCard({ spools }: { spools: AlmostEmptySpool[] }): ReactElement | null {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function AlmostEmptyCard({ spools }: { spools: AlmostEmptySpool[] }): Rea
 
   return (
     <RowGroup title={t('dashboard.almostEmpty')}>
-      {spools.slice(0, MAX_ALMOST_EMPTY_ROWS).map((spool) => (
+      {spools.slice(0, COLLAPSED_ROW_COUNT).map((spool) => (
         <SpoolRow
           key={spool.entry.spool.id}
           entry={spool.entry}
@@ -32,9 +32,9 @@ export function AlmostEmptyCard({ spools }: { spools: AlmostEmptySpool[] }): Rea
           onPress={openSpool}
         />
       ))}
-      {spools.length > MAX_ALMOST_EMPTY_ROWS && (
+      {spools.length > COLLAPSED_ROW_COUNT && (
         <TextButton
-          label={t('dashboard.showAll', { total: spools.length })}
+          label={t('common.showAll', { total: spools.length })}
           onPress={() => openSpoolList({ statuses: ['low', 'empty'] })}
         />
       )}
@@ -49,7 +49,7 @@ export function LoadedSpoolsCard({
 }): ReactElement | null {
   const { t } = useTranslation();
   const openSpool = useOpenSpool();
-  const { visibleItems, toggle } = useCollapsedList(spools);
+  const { visibleItems, toggle } = useCollapsedList(spools, COLLAPSED_ROW_COUNT);
   if (spools.length === 0) return null;
 
   return (

@@ -11,7 +11,9 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useOpenSpoolList } from '../../../hooks/useOpenSpoolList';
 import { getVendorName } from '../../../i18n/recordLabels';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/metrics';
-import { useCollapsedList } from '../hooks/useCollapsedList';
+import { useCollapsedList } from '../../../components/layout/useCollapsedList';
+
+const COLLAPSED_ROW_COUNT = 8;
 
 /** `vendors` is ordered heaviest first. */
 export function VendorsCard({ vendors }: { vendors: StockGroup<number | null>[] }): ReactElement {
@@ -19,7 +21,7 @@ export function VendorsCard({ vendors }: { vendors: StockGroup<number | null>[] 
   const { formatWeight } = useFormatters();
   const openSpoolList = useOpenSpoolList();
   const vendorsById = useInventoryState((state) => state.inventory.vendors);
-  const { visibleItems, toggle } = useCollapsedList(vendors);
+  const { visibleItems, toggle } = useCollapsedList(vendors, COLLAPSED_ROW_COUNT);
   const maxWeightG = vendors[0]?.weightG ?? 0;
 
   return (

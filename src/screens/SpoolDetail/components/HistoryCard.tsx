@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/controls/AppText';
+import { Icon, type IconName } from '../../../components/controls/Icon';
+import { TextButton } from '../../../components/controls/TextButton';
+import { RowGroup } from '../../../components/layout/Card';
+import type { WeightAction } from '../../../domain/history';
+import type { Spool } from '../../../domain/records';
+import { isSameWeightState } from '../../../domain/weightChange';
+import { useCollapsedList } from '../../../components/layout/useCollapsedList';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useWriteGuard } from '../../../hooks/useWriteGuard';
+import { joinDetails } from '../../../i18n/recordLabels';
+import { spacing } from '../../../theme/metrics';
+import type { SpoolHistory } from '../hooks/useSpoolHistory';
+import { useWeightText } from '../hooks/useWeightText';
+
+const COLLAPSED_ENTRY_COUNT = 3;
+
+const ACTION_ICONS: Record<WeightAction['kind'], IconName> = {
+  usage: 'remove-circle-outline',
+  measurement: 'scale-outline',
+  markedEmpty: 'close-circle-outline',
+};
+
+export function HistoryCard({ spool, history }: { spool: Spool; history: SpoolHistory }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatAmount, formatGrams, formatMoment } = useFormatters();
+  const { describeRemaining } = useWeightText();
+  const guardWrite = useWriteGuard();
+  const { visibleItems, toggle } = useCollapsedList(history.entries, COLLAPSED_ENTRY_COUNT);
+  if (history.entries.length === 0) return null;
+
+  function describeAction(action: WeightAction): string {
+    if (action.kind === 'usage') return t('weighing.history.usage', { amount: formatAmount(action.amount) });
+    if (action.kind === 'markedEmpty') return t('weighing.history.markedEmpty');
+    return t('weighing.history.measurement', { weight: formatGrams(action.grossWeightG) });
+  }
+
+  return (
+    <RowGroup title={t('weighing.history.title')}>
+      {visibleItems.map((entry, index) => {
+        const title = describeAction(entry.action);
+        const detail = joinDetails(formatMoment(entry.recordedAt), describeRemaining(entry.change.after.remainingWeightG));
+        return (
+          <View key={entry.recordedAt} style={styles.row}>
+            <Icon name={ACTION_ICONS[entry.action.kind]} color="textMuted" />
+            <View accessible aria-label={`${title}, ${detail}`} style={styles.texts}>
+              <AppText preset="bodyStrong">{title}</AppText>
+              <AppText preset="caption" color="textMuted">
+                {detail}
+              </AppText>
+            </View>
+            {index === 0 && isSameWeightState(spool, entry.change.after) && (
+              <TextButton
+                text={t('common.undo')}
+                label={t('weighing.history.undoLabel', { entry: title })}
+                isDisabled={history.isUndoing}
+                {...guardWrite(() => history.undoEntry(entry))}
+              />
+            )}
+          </View>
+        );
+      })}
+      {toggle}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
+  texts: { flex: 1, paddingVertical: spacing.md },
+});
