@@ -1,4 +1,4 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { App } from '../../src/App';
 import { REQUEST_TIMEOUT_MS } from '../../src/domain/limits';
@@ -37,7 +37,11 @@ export interface RenderedApp extends Fakes {
 
 const openServers: FakeServer[] = [];
 
-afterEach(() => Promise.all(openServers.splice(0).map((server) => server.close())));
+afterEach(async () => {
+  // Unmounts first, so that the app does not react to the closing server.
+  cleanup();
+  await Promise.all(openServers.splice(0).map((server) => server.close()));
+});
 
 /** Renders the real `App` with fakes, against a fake server that closes after the test. */
 export async function renderApp(options: RenderOptions = {}): Promise<RenderedApp> {

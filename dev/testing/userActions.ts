@@ -9,8 +9,9 @@ type Element = ReturnType<typeof screen.getByRole>;
 const TAB_TRANSITION_MS = 50;
 const SPOOL_ROW_NAME = /Spool #(\d+),/;
 
-export function findControl(name: Name, role: Role = 'button'): Promise<Element> {
-  return screen.findByRole(role, { name });
+/** Of several matches the last is the one on top: sheets and toasts come later in the tree. */
+export async function findControl(name: Name, role: Role = 'button'): Promise<Element> {
+  return (await screen.findAllByRole(role, { name })).at(-1) as Element;
 }
 
 export async function tap(name: Name, role: Role = 'button'): Promise<void> {

@@ -35,7 +35,11 @@ const entrySchema = z.object({
   }),
 });
 
-const historySchema = z.object({ serverId: z.string(), entries: z.array(entrySchema), printerLabels: z.array(z.string()) });
+const historySchema = z.object({
+  serverId: z.string(),
+  entries: z.array(entrySchema),
+  printerLabels: z.array(z.string()),
+});
 
 interface HistoryData {
   entries: HistoryEntry[];
@@ -56,7 +60,9 @@ export function createHistoryStore(initial?: HistoryData): HistoryStore {
     entries: initial?.entries ?? [],
     printerLabels: initial?.printerLabels ?? [],
     addPrinterLabel: (label) =>
-      set(({ printerLabels }) => ({ printerLabels: [...new Set([label, ...printerLabels])].slice(0, MAX_PRINTER_LABEL_COUNT) })),
+      set(({ printerLabels }) => ({
+        printerLabels: [...new Set([label, ...printerLabels])].slice(0, MAX_PRINTER_LABEL_COUNT),
+      })),
     addEntry: (entry) => set(({ entries }) => ({ entries: addHistoryEntry(entries, entry) })),
     removeEntries: (shouldRemove) =>
       set(({ entries }) => ({ entries: entries.filter((entry) => !shouldRemove(entry)) })),

@@ -106,7 +106,11 @@ export function SpoolGauge({
       {previousFraction !== undefined && (
         <Winding color={color} fraction={previousFraction} opacity={FAINT_OPACITY} />
       )}
-      <Winding color={color} fraction={fraction ?? 1} opacity={fraction === null ? FAINT_OPACITY : 1} />
+      <Winding
+        color={color}
+        fraction={fraction ?? 1}
+        opacity={fraction === null ? FAINT_OPACITY : 1}
+      />
       <Layer>
         <Circle {...DISC_CENTER} r={HUB_RADIUS} fill={colors.gaugeHub} {...outline} />
         <Circle {...DISC_CENTER} r={7.5} fill={colors.background} {...outline} />

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { TextButton } from '../controls/TextButton';
 
 /** Shows the first `collapsedCount` of `items`, and a button for the rest if there are more. */
-export function useCollapsedList<Item>(items: Item[], collapsedCount: number): {
+export function useCollapsedList<Item>(
+  items: Item[],
+  collapsedCount: number,
+): {
   visibleItems: Item[];
   toggle: ReactElement | null;
 } {
@@ -11,9 +14,7 @@ export function useCollapsedList<Item>(items: Item[], collapsedCount: number): {
   const [isExpanded, setIsExpanded] = useState(false);
   if (items.length <= collapsedCount) return { visibleItems: items, toggle: null };
 
-  const label = isExpanded
-    ? t('common.showFewer')
-    : t('common.showAll', { total: items.length });
+  const label = isExpanded ? t('common.showFewer') : t('common.showAll', { total: items.length });
   return {
     visibleItems: isExpanded ? items : items.slice(0, collapsedCount),
     toggle: <TextButton label={label} onPress={() => setIsExpanded(!isExpanded)} />,

@@ -18,7 +18,12 @@ export const spoolDetail = defineMessages({
     archivedNotice: 'This spool is archived',
     writeTag: 'Write NFC tag',
     writeTagShort: 'Write NFC tag',
-    move: { action: 'Move', title: 'Move to', done: 'Moved to {{location}}', cleared: 'Location removed' },
+    move: {
+      action: 'Move',
+      title: 'Move to',
+      done: 'Moved to {{location}}',
+      cleared: 'Location removed',
+    },
     printer: {
       load: 'Load into printer',
       unload: 'Unload from {{printer}}',
@@ -28,18 +33,25 @@ export const spoolDetail = defineMessages({
       invalid: {
         empty: 'Enter the printer’s name.',
         brackets: 'A printer name can’t contain [ or ].',
-        tooLong: 'The name doesn’t fit: it is stored in the spool’s comment, which holds 1,024 characters.',
+        tooLong:
+          'The name doesn’t fit: it is stored in the spool’s comment, which holds 1,024 characters.',
       },
     },
     duplicate: {
       action: 'Add another like this',
-      message: 'Adds a full, unused spool of this filament with the same weights, price and location.',
+      message:
+        'Adds a full, unused spool of this filament with the same weights, price and location.',
       done: 'Spool #{{id}} added',
       open: 'Open',
       unconfirmed: 'Can’t confirm that the spool was added',
       unconfirmedDetail: 'Try again: Spoolsight looks for it first, so it won’t be added twice.',
     },
-    archive: { action: 'Archive', done: 'Spool archived', undoAction: 'Unarchive', undone: 'Spool unarchived' },
+    archive: {
+      action: 'Archive',
+      done: 'Spool archived',
+      undoAction: 'Unarchive',
+      undone: 'Spool unarchived',
+    },
     delete: {
       action: 'Delete spool',
       title: 'Delete spool #{{id}}?',
@@ -68,7 +80,12 @@ export const spoolDetail = defineMessages({
     archivedNotice: 'Diese Spule ist archiviert',
     writeTag: 'NFC-Tag beschreiben',
     writeTagShort: 'NFC-Tag',
-    move: { action: 'Umlagern', title: 'Umlagern nach', done: 'Umgelagert nach {{location}}', cleared: 'Lagerort entfernt' },
+    move: {
+      action: 'Umlagern',
+      title: 'Umlagern nach',
+      done: 'Umgelagert nach {{location}}',
+      cleared: 'Lagerort entfernt',
+    },
     printer: {
       load: 'In Drucker einlegen',
       unload: 'Aus {{printer}} entnehmen',
@@ -78,23 +95,32 @@ export const spoolDetail = defineMessages({
       invalid: {
         empty: 'Gib den Namen des Druckers ein.',
         brackets: 'Der Name darf weder [ noch ] enthalten.',
-        tooLong: 'Der Name passt nicht: Er steht im Kommentar der Spule, und der fasst 1.024 Zeichen.',
+        tooLong:
+          'Der Name passt nicht: Er steht im Kommentar der Spule, und der fasst 1.024 Zeichen.',
       },
     },
     duplicate: {
       action: 'Gleiche Spule hinzufügen',
-      message: 'Legt eine volle, unbenutzte Spule dieses Filaments an. Gewichte, Preis und Lagerort werden übernommen.',
+      message:
+        'Legt eine volle, unbenutzte Spule dieses Filaments an. Gewichte, Preis und Lagerort werden übernommen.',
       done: 'Spule #{{id}} hinzugefügt',
       open: 'Öffnen',
       unconfirmed: 'Unklar, ob die Spule angelegt wurde',
-      unconfirmedDetail: 'Versuche es erneut: Spoolsight sucht zuerst nach ihr, damit sie nicht doppelt angelegt wird.',
+      unconfirmedDetail:
+        'Versuche es erneut: Spoolsight sucht zuerst nach ihr, damit sie nicht doppelt angelegt wird.',
     },
-    archive: { action: 'Archivieren', done: 'Spule archiviert', undoAction: 'Wiederherstellen', undone: 'Spule wiederhergestellt' },
+    archive: {
+      action: 'Archivieren',
+      done: 'Spule archiviert',
+      undoAction: 'Wiederherstellen',
+      undone: 'Spule wiederhergestellt',
+    },
     delete: {
       action: 'Spule löschen',
       title: 'Spule #{{id}} löschen?',
       message: 'Sie wird endgültig von deinem Server entfernt.',
-      archiveAdvice: 'Archiviert zählt sie nicht mehr zum Bestand, ihre Daten bleiben aber erhalten.',
+      archiveAdvice:
+        'Archiviert zählt sie nicht mehr zum Bestand, ihre Daten bleiben aber erhalten.',
       archiveInstead: 'Stattdessen archivieren',
       done: 'Spule gelöscht',
       archivedOnly: 'Archiviert statt gelöscht',

@@ -7,8 +7,10 @@ export const weighing = defineMessages({
     initialHelp: 'The filament on the spool when it was new, without the spool itself.',
     initialRequired: 'Enter an initial weight above 0.',
     unconfirmed: 'Can’t confirm that this was recorded',
-    unconfirmedWithWeight: 'The server now reports {{weight}}. If you save again, Spoolsight checks first.',
-    unconfirmedWithoutWeight: 'The last known weight is {{weight}}. If you save again, Spoolsight checks first.',
+    unconfirmedWithWeight:
+      'The server now reports {{weight}}. If you save again, Spoolsight checks first.',
+    unconfirmedWithoutWeight:
+      'The last known weight is {{weight}}. If you save again, Spoolsight checks first.',
     outdated: 'This spool just changed on the server',
     outdatedDetail: 'Nothing was saved. Check the new result and save again.',
     notStored: 'The server didn’t keep this weight',
@@ -38,7 +40,11 @@ export const weighing = defineMessages({
       field: 'Weight on the scale',
       unit: 'g on the scale',
       tare: '− {{weight}} empty spool',
-      tareSource: { spool: '(this spool)', filament: '(from the filament)', vendor: '(from {{vendor}})' },
+      tareSource: {
+        spool: '(this spool)',
+        filament: '(from the filament)',
+        vendor: '(from {{vendor}})',
+      },
       changeTare: 'Change',
       changeTareLabel: 'Change empty spool weight',
       tareHelp: 'Saved with this spool. Enter 0 for filament without a spool.',
@@ -51,7 +57,8 @@ export const weighing = defineMessages({
       markEmpty: 'Mark spool as empty',
       submit: 'Save {{weight}}',
       raiseTitle: 'Raise the initial weight?',
-      raiseMessage: '{{weight}} is more than this spool started with. Saving makes that its initial weight.',
+      raiseMessage:
+        '{{weight}} is more than this spool started with. Saving makes that its initial weight.',
       raiseConfirm: 'Raise to {{weight}} and save',
       recorded: 'Weight recorded',
     },
@@ -72,8 +79,10 @@ export const weighing = defineMessages({
     initialHelp: 'So viel Filament war auf der neuen Spule, ohne die Spule selbst.',
     initialRequired: 'Gib ein Anfangsgewicht über 0 ein.',
     unconfirmed: 'Unklar, ob das erfasst wurde',
-    unconfirmedWithWeight: 'Der Server meldet jetzt {{weight}}. Speicherst du erneut, prüft Spoolsight zuerst nach.',
-    unconfirmedWithoutWeight: 'Letzter bekannter Stand: {{weight}}. Speicherst du erneut, prüft Spoolsight zuerst nach.',
+    unconfirmedWithWeight:
+      'Der Server meldet jetzt {{weight}}. Speicherst du erneut, prüft Spoolsight zuerst nach.',
+    unconfirmedWithoutWeight:
+      'Letzter bekannter Stand: {{weight}}. Speicherst du erneut, prüft Spoolsight zuerst nach.',
     outdated: 'Die Spule wurde gerade auf dem Server geändert',
     outdatedDetail: 'Es wurde nichts gespeichert. Prüfe das neue Ergebnis und speichere erneut.',
     notStored: 'Der Server hat das Gewicht nicht übernommen',
@@ -103,7 +112,11 @@ export const weighing = defineMessages({
       field: 'Gewicht auf der Waage',
       unit: 'g auf der Waage',
       tare: '− {{weight}} Leerspule',
-      tareSource: { spool: '(diese Spule)', filament: '(vom Filament)', vendor: '(von {{vendor}})' },
+      tareSource: {
+        spool: '(diese Spule)',
+        filament: '(vom Filament)',
+        vendor: '(von {{vendor}})',
+      },
       changeTare: 'Ändern',
       changeTareLabel: 'Gewicht der Leerspule ändern',
       tareHelp: 'Wird bei dieser Spule gespeichert. Gib 0 für Filament ohne Spule ein.',
@@ -116,7 +129,8 @@ export const weighing = defineMessages({
       markEmpty: 'Spule als leer markieren',
       submit: '{{weight}} speichern',
       raiseTitle: 'Anfangsgewicht erhöhen?',
-      raiseMessage: '{{weight}} ist mehr, als anfangs auf der Spule war. Beim Speichern wird das ihr Anfangsgewicht.',
+      raiseMessage:
+        '{{weight}} ist mehr, als anfangs auf der Spule war. Beim Speichern wird das ihr Anfangsgewicht.',
       raiseConfirm: 'Auf {{weight}} erhöhen und speichern',
       recorded: 'Gewicht erfasst',
     },

@@ -9,12 +9,18 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { SpoolContent } from './components/SpoolContent';
 import { useRefreshedSpool } from './hooks/useRefreshedSpool';
 
-export function SpoolDetailScreen({ navigation, route }: StackScreenProps<'SpoolDetail'>): ReactElement {
+export function SpoolDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'SpoolDetail'>): ReactElement {
   const { t } = useTranslation();
   const guardWrite = useWriteGuard();
   const { spoolId } = route.params;
   const entry = useRefreshedSpool(spoolId);
-  const edit = { label: t('common.edit'), ...guardWrite(() => navigation.navigate('SpoolForm', { spoolId })) };
+  const edit = {
+    label: t('common.edit'),
+    ...guardWrite(() => navigation.navigate('SpoolForm', { spoolId })),
+  };
 
   return (
     <>

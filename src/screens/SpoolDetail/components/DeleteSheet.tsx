@@ -40,9 +40,18 @@ export function DeleteSheet({ details, onClose }: SpoolSheetProps): ReactElement
     <ConfirmSheet
       title={t('spoolDetail.delete.title', { id: spool.id })}
       subtitle={getSpoolLabel(details, t)}
-      message={spool.archived ? consequence : `${consequence} ${t('spoolDetail.delete.archiveAdvice')}`}
-      confirm={{ label: t('common.delete'), variant: 'destructive', isBusy: isSaving, onPress: confirmDeletion }}
-      alternative={spool.archived ? undefined : { ...archive, label: t('spoolDetail.delete.archiveInstead') }}
+      message={
+        spool.archived ? consequence : `${consequence} ${t('spoolDetail.delete.archiveAdvice')}`
+      }
+      confirm={{
+        label: t('common.delete'),
+        variant: 'destructive',
+        isBusy: isSaving,
+        onPress: confirmDeletion,
+      }}
+      alternative={
+        spool.archived ? undefined : { ...archive, label: t('spoolDetail.delete.archiveInstead') }
+      }
       onClose={onClose}
     />
   );

@@ -24,7 +24,10 @@ export function DuplicateSheet({ details, onClose }: SpoolSheetProps): ReactElem
         const { id } = outcome.record;
         const action = { label: t('spoolDetail.duplicate.open'), onPress: () => openSpool(id) };
         onClose();
-        confirmSave({ title: t('spoolDetail.duplicate.done', { id }), action }, outcome.unstoredFields);
+        confirmSave(
+          { title: t('spoolDetail.duplicate.done', { id }), action },
+          outcome.unstoredFields,
+        );
       },
     });
   }
@@ -38,7 +41,11 @@ export function DuplicateSheet({ details, onClose }: SpoolSheetProps): ReactElem
       onClose={onClose}
     >
       {pendingAttempt && (
-        <Notice tone="warning" title={t('spoolDetail.duplicate.unconfirmed')} detail={t('spoolDetail.duplicate.unconfirmedDetail')} />
+        <Notice
+          tone="warning"
+          title={t('spoolDetail.duplicate.unconfirmed')}
+          detail={t('spoolDetail.duplicate.unconfirmedDetail')}
+        />
       )}
     </ConfirmSheet>
   );

@@ -24,7 +24,13 @@ const ACTION_ICONS: Record<WeightAction['kind'], IconName> = {
   markedEmpty: 'close-circle-outline',
 };
 
-export function HistoryCard({ spool, history }: { spool: Spool; history: SpoolHistory }): ReactElement | null {
+export function HistoryCard({
+  spool,
+  history,
+}: {
+  spool: Spool;
+  history: SpoolHistory;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { formatAmount, formatGrams, formatMoment } = useFormatters();
   const { describeRemaining } = useWeightText();
@@ -33,7 +39,8 @@ export function HistoryCard({ spool, history }: { spool: Spool; history: SpoolHi
   if (history.entries.length === 0) return null;
 
   function describeAction(action: WeightAction): string {
-    if (action.kind === 'usage') return t('weighing.history.usage', { amount: formatAmount(action.amount) });
+    if (action.kind === 'usage')
+      return t('weighing.history.usage', { amount: formatAmount(action.amount) });
     if (action.kind === 'markedEmpty') return t('weighing.history.markedEmpty');
     return t('weighing.history.measurement', { weight: formatGrams(action.grossWeightG) });
   }
@@ -42,7 +49,10 @@ export function HistoryCard({ spool, history }: { spool: Spool; history: SpoolHi
     <RowGroup title={t('weighing.history.title')}>
       {visibleItems.map((entry, index) => {
         const title = describeAction(entry.action);
-        const detail = joinDetails(formatMoment(entry.recordedAt), describeRemaining(entry.change.after.remainingWeightG));
+        const detail = joinDetails(
+          formatMoment(entry.recordedAt),
+          describeRemaining(entry.change.after.remainingWeightG),
+        );
         return (
           <View key={entry.recordedAt} style={styles.row}>
             <Icon name={ACTION_ICONS[entry.action.kind]} color="textMuted" />
@@ -69,6 +79,11 @@ export function HistoryCard({ spool, history }: { spool: Spool; history: SpoolHi
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
   texts: { flex: 1, paddingVertical: spacing.md },
 });

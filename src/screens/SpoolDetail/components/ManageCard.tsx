@@ -36,7 +36,11 @@ export function ManageCard({ spool, onOpenSheet }: ManageCardProps): ReactElemen
   return (
     <RowGroup>
       {printerLabel === null ? (
-        <ListRow icon="print-outline" label={t('spoolDetail.printer.load')} {...guardWrite(() => onOpenSheet('printer'))} />
+        <ListRow
+          icon="print-outline"
+          label={t('spoolDetail.printer.load')}
+          {...guardWrite(() => onOpenSheet('printer'))}
+        />
       ) : (
         <ListRow
           icon="print-outline"
@@ -46,9 +50,19 @@ export function ManageCard({ spool, onOpenSheet }: ManageCardProps): ReactElemen
           {...guardWrite(() => unloadSpool(printerLabel))}
         />
       )}
-      <ListRow icon="copy-outline" label={t('spoolDetail.duplicate.action')} {...guardWrite(() => onOpenSheet('duplicate'))} />
+      <ListRow
+        icon="copy-outline"
+        label={t('spoolDetail.duplicate.action')}
+        {...guardWrite(() => onOpenSheet('duplicate'))}
+      />
       <ListRow icon="archive-outline" trailing={null} {...archive} />
-      <ListRow isDestructive icon="trash-outline" label={t('spoolDetail.delete.action')} trailing={null} {...guardWrite(() => onOpenSheet('delete'))} />
+      <ListRow
+        isDestructive
+        icon="trash-outline"
+        label={t('spoolDetail.delete.action')}
+        trailing={null}
+        {...guardWrite(() => onOpenSheet('delete'))}
+      />
     </RowGroup>
   );
 }

@@ -15,7 +15,10 @@ export function MoveSheet({ details, onClose }: SpoolSheetProps): ReactElement {
       send: (repository) => moveSpool(repository, details.spool, location),
       onSuccess({ unstoredFields }) {
         onClose();
-        const title = location === null ? t('spoolDetail.move.cleared') : t('spoolDetail.move.done', { location });
+        const title =
+          location === null
+            ? t('spoolDetail.move.cleared')
+            : t('spoolDetail.move.done', { location });
         confirmSave({ title }, unstoredFields);
       },
     });

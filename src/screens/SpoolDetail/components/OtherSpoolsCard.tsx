@@ -12,13 +12,19 @@ import { useOpenSpool } from '../../../hooks/useOpenSpool';
 
 const MAX_ROW_COUNT = 5;
 
-export function OtherSpoolsCard({ spool: { id, filamentId } }: { spool: Spool }): ReactElement | null {
+export function OtherSpoolsCard({
+  spool: { id, filamentId },
+}: {
+  spool: Spool;
+}): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSpool = useOpenSpool();
   const spools = useInventoryState((state) => state.inventory.spools);
   const others = useMemo(() => {
-    const siblings = listActiveSpools(spools.values()).filter(({ spool }) => spool.filamentId === filamentId && spool.id !== id);
+    const siblings = listActiveSpools(spools.values()).filter(
+      ({ spool }) => spool.filamentId === filamentId && spool.id !== id,
+    );
     return sortSpools(siblings, 'remaining');
   }, [spools, id, filamentId]);
   if (others.length === 0) return null;

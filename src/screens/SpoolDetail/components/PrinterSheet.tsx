@@ -20,7 +20,9 @@ export function PrinterSheet({ details, onClose }: SpoolSheetProps): ReactElemen
   const { spool } = details;
 
   const knownLabels = useMemo(() => {
-    const currentLabels = [...spools.values()].flatMap((entry) => getPrinterLabel(entry.spool.comment) ?? []);
+    const currentLabels = [...spools.values()].flatMap(
+      (entry) => getPrinterLabel(entry.spool.comment) ?? [],
+    );
     return sortByName(new Set([...printerLabels, ...currentLabels]), (label) => label);
   }, [spools, printerLabels]);
 
@@ -30,11 +32,17 @@ export function PrinterSheet({ details, onClose }: SpoolSheetProps): ReactElemen
       send: (repository) => loadSpoolIntoPrinter(repository, spool, printer),
       onSuccess(outcome) {
         if (outcome.kind === 'invalidLabel') {
-          return showToast({ kind: 'error', title: t(`spoolDetail.printer.invalid.${outcome.reason}`) });
+          return showToast({
+            kind: 'error',
+            title: t(`spoolDetail.printer.invalid.${outcome.reason}`),
+          });
         }
         addPrinterLabel(printer);
         onClose();
-        confirmSave({ title: t('spoolDetail.printer.loaded', { printer }) }, outcome.unstoredFields);
+        confirmSave(
+          { title: t('spoolDetail.printer.loaded', { printer }) },
+          outcome.unstoredFields,
+        );
       },
     });
   }

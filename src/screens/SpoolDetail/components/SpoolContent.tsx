@@ -54,9 +54,21 @@ export function SpoolContent({ entry }: { entry: SpoolEntry }): ReactElement {
   const Sheet = sheetName && SHEETS[sheetName];
 
   const tiles: ActionTile[] = [
-    { icon: 'remove-circle-outline', label: t('weighing.usage.title'), ...guardWrite(() => setSheetName('usage')) },
-    { icon: 'scale-outline', label: t('weighing.measure.title'), ...guardWrite(() => setSheetName('measure')) },
-    { icon: 'swap-horizontal', label: t('spoolDetail.move.action'), ...guardWrite(() => setSheetName('move')) },
+    {
+      icon: 'remove-circle-outline',
+      label: t('weighing.usage.title'),
+      ...guardWrite(() => setSheetName('usage')),
+    },
+    {
+      icon: 'scale-outline',
+      label: t('weighing.measure.title'),
+      ...guardWrite(() => setSheetName('measure')),
+    },
+    {
+      icon: 'swap-horizontal',
+      label: t('spoolDetail.move.action'),
+      ...guardWrite(() => setSheetName('move')),
+    },
   ];
   if (!isDemo && (nfcAvailability === 'ready' || nfcAvailability === 'disabled')) {
     tiles.push({
@@ -73,11 +85,18 @@ export function SpoolContent({ entry }: { entry: SpoolEntry }): ReactElement {
         <RecordHeading
           title={getFilamentName(filament, t)}
           badge={filament.material}
-          subtitle={joinDetails(getVendorName(vendor, t), spool.location ?? t('records.noLocation'))}
+          subtitle={joinDetails(
+            getVendorName(vendor, t),
+            spool.location ?? t('records.noLocation'),
+          )}
         />
         <SyncBanner />
         {(spool.archived || spool.remainingWeightG === 0) && (
-          <Notice icon="archive-outline" title={t(spool.archived ? 'spoolDetail.archivedNotice' : 'spoolDetail.emptyNotice')} action={archive} />
+          <Notice
+            icon="archive-outline"
+            title={t(spool.archived ? 'spoolDetail.archivedNotice' : 'spoolDetail.emptyNotice')}
+            action={archive}
+          />
         )}
         <WeightCard entry={entry} />
         <ActionTiles tiles={tiles} />

@@ -9,7 +9,11 @@ import { useInventoryState } from '../../../hooks/appContext';
 import { useExtraDetails } from '../../../hooks/useExtraDetails';
 import { useFormatters } from '../../../hooks/useFormatters';
 
-export function SpoolFieldsCard({ details: { spool, filament } }: { details: SpoolDetails }): ReactElement {
+export function SpoolFieldsCard({
+  details: { spool, filament },
+}: {
+  details: SpoolDetails;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatLength, formatPrice, formatRecency } = useFormatters();
   const currency = useInventoryState((state) => state.inventory.metadata.currency);
@@ -21,12 +25,24 @@ export function SpoolFieldsCard({ details: { spool, filament } }: { details: Spo
     <RowGroup title={t('spoolDetail.spoolSection')}>
       {renderDetailRows([
         { label: t('spoolDetail.loadedIn'), value: getPrinterLabel(spool.comment) },
-        { label: t('records.field.lastUsedAt'), value: lastUsedAt === null ? t('spoolDetail.neverUsed') : formatRecency(lastUsedAt) },
-        { label: t('records.field.firstUsedAt'), value: firstUsedAt === null ? null : formatDate(firstUsedAt) },
+        {
+          label: t('records.field.lastUsedAt'),
+          value: lastUsedAt === null ? t('spoolDetail.neverUsed') : formatRecency(lastUsedAt),
+        },
+        {
+          label: t('records.field.firstUsedAt'),
+          value: firstUsedAt === null ? null : formatDate(firstUsedAt),
+        },
         { label: t('records.field.registeredAt'), value: formatDate(spool.registeredAt) },
-        { label: t('spoolDetail.usedLength'), value: usedLengthMm ? formatLength(usedLengthMm) : null },
+        {
+          label: t('spoolDetail.usedLength'),
+          value: usedLengthMm ? formatLength(usedLengthMm) : null,
+        },
         { label: t('records.field.lotNr'), value: spool.lotNr },
-        { label: t('records.field.price'), value: price === null ? null : formatPrice(price, currency) },
+        {
+          label: t('records.field.price'),
+          value: price === null ? null : formatPrice(price, currency),
+        },
         { label: t('records.field.comment'), value: getCommentText(spool.comment) },
         ...extraDetails,
       ])}

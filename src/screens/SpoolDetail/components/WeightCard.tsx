@@ -10,7 +10,12 @@ import { Card } from '../../../components/layout/Card';
 import { StatGrid } from '../../../components/layout/StatGrid';
 import { getEntryStatus, type SpoolEntry } from '../../../domain/entries';
 import type { SpoolStatus } from '../../../domain/spoolStatus';
-import { convertWeightToLength, getInitialWeight, getRemainingFraction, resolveTare } from '../../../domain/spoolWeights';
+import {
+  convertWeightToLength,
+  getInitialWeight,
+  getRemainingFraction,
+  resolveTare,
+} from '../../../domain/spoolWeights';
 import { useSetting } from '../../../hooks/appContext';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../i18n/recordLabels';
@@ -45,7 +50,8 @@ export function WeightCard({ entry }: { entry: SpoolEntry }): ReactElement {
   const initialWeightG = getInitialWeight(spool, filament);
   const tare = resolveTare(entry);
   const fraction = getRemainingFraction(remainingWeightG, initialWeightG);
-  const lengthMm = remainingWeightG === null ? null : convertWeightToLength(remainingWeightG, filament);
+  const lengthMm =
+    remainingWeightG === null ? null : convertWeightToLength(remainingWeightG, filament);
   const figure = remainingWeightG === null ? '–' : formatGrams(remainingWeightG);
   const percent = fraction === null ? null : formatPercent(fraction);
   const isLargeFigure = figure.length <= MAX_LARGE_FIGURE_LENGTH && width >= 360;
@@ -57,7 +63,11 @@ export function WeightCard({ entry }: { entry: SpoolEntry }): ReactElement {
           size={Math.min(MAX_GAUGE_SIZE, width * GAUGE_WIDTH_SHARE)}
           color={filament.color}
           fraction={fraction}
-          label={percent ? t('spoolDetail.gauge', { weight: figure, percent }) : describeRemaining(remainingWeightG)}
+          label={
+            percent
+              ? t('spoolDetail.gauge', { weight: figure, percent })
+              : describeRemaining(remainingWeightG)
+          }
         />
         <View style={styles.figures}>
           <AppText preset="overline" color="textMuted">
@@ -65,15 +75,23 @@ export function WeightCard({ entry }: { entry: SpoolEntry }): ReactElement {
           </AppText>
           <WeightFigure preset={isLargeFigure ? 'figureLarge' : 'figureMedium'} text={figure} />
           <AppText color="textMuted" style={styles.share}>
-            {joinDetails(percent, lengthMm !== null && formatLength(lengthMm)) || t('records.weightUnknown')}
+            {joinDetails(percent, lengthMm !== null && formatLength(lengthMm)) ||
+              t('records.weightUnknown')}
           </AppText>
-          <Badge icon={STATUS_ICONS[status]} color={STATUS_COLORS[status].text} text={t(`records.status.${status}`)} />
+          <Badge
+            icon={STATUS_ICONS[status]}
+            color={STATUS_COLORS[status].text}
+            text={t(`records.status.${status}`)}
+          />
         </View>
       </View>
       <StatGrid
         stats={[
           { label: t('spoolDetail.used'), value: formatGrams(spool.usedWeightG) },
-          { label: t('spoolDetail.initial'), value: initialWeightG === null ? null : formatGrams(initialWeightG) },
+          {
+            label: t('spoolDetail.initial'),
+            value: initialWeightG === null ? null : formatGrams(initialWeightG),
+          },
           { label: t('spoolDetail.tare'), value: tare && formatGrams(tare.weightG) },
         ]}
       />

@@ -16,7 +16,10 @@ export function useArchiveSpool(spool: Spool, onSaved?: () => void): PressProps 
       send: (repository) => setSpoolArchived(repository, spool, !spool.archived),
       onSuccess({ unstoredFields }) {
         onSaved?.();
-        confirmSave({ title: t(spool.archived ? 'spoolDetail.archive.undone' : 'spoolDetail.archive.done') }, unstoredFields);
+        confirmSave(
+          { title: t(spool.archived ? 'spoolDetail.archive.undone' : 'spoolDetail.archive.done') },
+          unstoredFields,
+        );
       },
     });
   }

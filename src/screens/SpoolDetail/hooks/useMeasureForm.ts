@@ -35,11 +35,17 @@ export interface MeasureForm {
   markEmpty(): void;
 }
 
-export function useMeasureForm(details: SpoolDetails, history: SpoolHistory, onSaved: () => void): MeasureForm {
+export function useMeasureForm(
+  details: SpoolDetails,
+  history: SpoolHistory,
+  onSaved: () => void,
+): MeasureForm {
   const { t } = useTranslation();
   const language = useSetting('language');
   const { runWrite, isSaving } = useWrite('spool');
-  const { notice, pendingAttempt, showOutcome } = useUnsavedOutcome<PendingMeasurement>(details.spool);
+  const { notice, pendingAttempt, showOutcome } = useUnsavedOutcome<PendingMeasurement>(
+    details.spool,
+  );
   const grossInput = useNumberInput('g');
   const tareInput = useNumberInput('g');
   const initialWeightInput = useNumberInput('g');
@@ -87,7 +93,8 @@ export function useMeasureForm(details: SpoolDetails, history: SpoolHistory, onS
       if (plan.raisesInitialWeight && !isConfirming) return setIsConfirming(true);
       runWrite({
         send: (repository) => measureSpool(repository, details, input, pendingAttempt),
-        onSuccess: (outcome) => handleOutcome(outcome, { kind: 'measurement', grossWeightG: input.grossWeightG }),
+        onSuccess: (outcome) =>
+          handleOutcome(outcome, { kind: 'measurement', grossWeightG: input.grossWeightG }),
       });
     },
     cancelConfirmation: () => setIsConfirming(false),

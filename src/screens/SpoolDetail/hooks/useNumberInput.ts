@@ -6,7 +6,11 @@ import { readNumber } from '../../../i18n/readNumber';
 export interface NumberInput {
   value: number | null;
   /** For the text field. Its error shows only after `revealError`, not while the user types. */
-  getFieldProps(rangeError: string | null): { value: string; error: string | null; onChangeText(text: string): void };
+  getFieldProps(rangeError: string | null): {
+    value: string;
+    error: string | null;
+    onChangeText(text: string): void;
+  };
   setText(text: string): void;
   revealError(): void;
   isErrorRevealed: boolean;

@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { findLastUsage, listSpoolHistory, type HistoryEntry, type WeightAction } from '../../../domain/history';
+import {
+  findLastUsage,
+  listSpoolHistory,
+  type HistoryEntry,
+  type WeightAction,
+} from '../../../domain/history';
 import type { UsageAmount } from '../../../domain/recordFields';
 import type { Spool } from '../../../domain/records';
 import type { WeightChange } from '../../../domain/weightChange';
@@ -16,7 +21,11 @@ export interface SpoolHistory {
   lastUsage: UsageAmount | null;
   isUndoing: boolean;
   /** Adds a saved change to the history and confirms it with a toast that offers Undo. */
-  recordChange(action: WeightAction, change: WeightChange, toast: { title: string; detail?: string }): void;
+  recordChange(
+    action: WeightAction,
+    change: WeightChange,
+    toast: { title: string; detail?: string },
+  ): void;
   undoEntry(entry: HistoryEntry): void;
 }
 

@@ -6,7 +6,8 @@ import { describeError } from '../../../i18n/describeError';
 import type { OutdatedPreview, UnconfirmedWeight } from '../../../operations/weightOutcomes';
 import { useWeightText } from './useWeightText';
 
-type UnsavedOutcome<Attempt> = OutdatedPreview | UnconfirmedWeight<Attempt> | { kind: 'notStored'; spool: Spool };
+type UnsavedOutcome<Attempt> =
+  OutdatedPreview | UnconfirmedWeight<Attempt> | { kind: 'notStored'; spool: Spool };
 
 export interface UnsavedOutcomeState<Attempt> {
   /** Why the sheet is still open after saving. */
@@ -32,9 +33,14 @@ export function useUnsavedOutcome<Attempt>(spool: Spool): UnsavedOutcomeState<At
       case 'previewOutdated':
         return { title: t('weighing.outdated'), detail: t('weighing.outdatedDetail') };
       case 'notStored':
-        return { title: t('weighing.notStored'), detail: t('weighing.notStoredDetail', { weight }) };
+        return {
+          title: t('weighing.notStored'),
+          detail: t('weighing.notStoredDetail', { weight }),
+        };
       case 'unconfirmed': {
-        const stateKey = outcome.spool ? 'weighing.unconfirmedWithWeight' : 'weighing.unconfirmedWithoutWeight';
+        const stateKey = outcome.spool
+          ? 'weighing.unconfirmedWithWeight'
+          : 'weighing.unconfirmedWithoutWeight';
         const cause = describeError(outcome.error, t).title;
         return { title: t('weighing.unconfirmed'), detail: `${cause}. ${t(stateKey, { weight })}` };
       }

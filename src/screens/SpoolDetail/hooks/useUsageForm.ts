@@ -24,7 +24,11 @@ export interface UsageForm {
   submit(): void;
 }
 
-export function useUsageForm(details: SpoolDetails, history: SpoolHistory, onSaved: () => void): UsageForm {
+export function useUsageForm(
+  details: SpoolDetails,
+  history: SpoolHistory,
+  onSaved: () => void,
+): UsageForm {
   const { t } = useTranslation();
   const { language, formatAmount } = useFormatters();
   const { formatOptionalGrams } = useWeightText();
@@ -39,7 +43,8 @@ export function useUsageForm(details: SpoolDetails, history: SpoolHistory, onSav
   const plan = planUsage(details, input);
 
   function handleOutcome(outcome: LogUsageOutcome): void {
-    if (outcome.kind === 'previewOutdated' || outcome.kind === 'unconfirmed') return showOutcome(outcome);
+    if (outcome.kind === 'previewOutdated' || outcome.kind === 'unconfirmed')
+      return showOutcome(outcome);
 
     onSaved();
     if (outcome.kind === 'recorded') {
@@ -48,7 +53,9 @@ export function useUsageForm(details: SpoolDetails, history: SpoolHistory, onSav
     } else {
       history.recordChange({ kind: 'usage', amount: outcome.amount }, outcome.change, {
         title: t('weighing.usage.earlierRecorded', { amount: formatAmount(outcome.amount) }),
-        detail: t('weighing.usage.earlierRecordedDetail', { weight: formatOptionalGrams(outcome.spool.remainingWeightG) }),
+        detail: t('weighing.usage.earlierRecordedDetail', {
+          weight: formatOptionalGrams(outcome.spool.remainingWeightG),
+        }),
       });
     }
   }

@@ -12,8 +12,11 @@ export function useWeightText(): WeightText {
   const { t } = useTranslation();
   const { formatGrams } = useFormatters();
   return {
-    formatOptionalGrams: (weightG) => (weightG === null ? t('records.status.unknown') : formatGrams(weightG)),
+    formatOptionalGrams: (weightG) =>
+      weightG === null ? t('records.status.unknown') : formatGrams(weightG),
     describeRemaining: (weightG) =>
-      weightG === null ? t('records.weightUnknown') : t('records.weightLeft', { weight: formatGrams(weightG) }),
+      weightG === null
+        ? t('records.weightUnknown')
+        : t('records.weightLeft', { weight: formatGrams(weightG) }),
   };
 }

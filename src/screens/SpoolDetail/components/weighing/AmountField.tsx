@@ -6,7 +6,10 @@ import { spacing } from '../../../../theme/metrics';
 import { fonts } from '../../../../theme/typography';
 
 /** The large number field at the top of the usage and measure sheets. */
-export function AmountField({ error, ...input }: InputFrameProps & { error: string | null }): ReactElement {
+export function AmountField({
+  error,
+  ...input
+}: InputFrameProps & { error: string | null }): ReactElement {
   return (
     <View style={styles.field}>
       <InputFrame

@@ -4,7 +4,13 @@ import type { TextInput } from 'react-native';
 import { TextField } from '../../../../components/forms/TextField';
 import type { NumberInput } from '../../hooks/useNumberInput';
 
-export function InitialWeightField({ input, ref }: { input: NumberInput; ref?: Ref<TextInput> }): ReactElement {
+export function InitialWeightField({
+  input,
+  ref,
+}: {
+  input: NumberInput;
+  ref?: Ref<TextInput>;
+}): ReactElement {
   const { t } = useTranslation();
   const isPositive = input.value !== null && input.value > 0;
   return (

@@ -35,8 +35,17 @@ export function MeasureSheet({ details, history, onClose }: SpoolSheetProps): Re
         title={t('weighing.measure.raiseTitle')}
         footer={
           <>
-            <Button label={t('weighing.measure.raiseConfirm', { weight })} isBusy={isSaving} onPress={form.submit} />
-            <Button variant="secondary" label={t('common.back')} isDisabled={isSaving} onPress={form.cancelConfirmation} />
+            <Button
+              label={t('weighing.measure.raiseConfirm', { weight })}
+              isBusy={isSaving}
+              onPress={form.submit}
+            />
+            <Button
+              variant="secondary"
+              label={t('common.back')}
+              isDisabled={isSaving}
+              onPress={form.cancelConfirmation}
+            />
           </>
         }
       >
@@ -49,7 +58,9 @@ export function MeasureSheet({ details, history, onClose }: SpoolSheetProps): Re
 
   function getRangeError(): string | null {
     if (plan === null) return t('errors.number.empty');
-    return plan.kind === 'belowTare' ? t('weighing.measure.belowTare', { weight: formatGrams(plan.tareG) }) : null;
+    return plan.kind === 'belowTare'
+      ? t('weighing.measure.belowTare', { weight: formatGrams(plan.tareG) })
+      : null;
   }
 
   function getPreviewNote(): string {
@@ -58,7 +69,9 @@ export function MeasureSheet({ details, history, onClose }: SpoolSheetProps): Re
     if (recordedG === null) return '';
     if (isSameWeight(resultG, recordedG)) return t('weighing.measure.same');
     const weight = formatGrams(Math.abs(resultG - recordedG));
-    return t(resultG < recordedG ? 'weighing.measure.lighter' : 'weighing.measure.heavier', { weight });
+    return t(resultG < recordedG ? 'weighing.measure.lighter' : 'weighing.measure.heavier', {
+      weight,
+    });
   }
 
   const offersEmpty = plan?.kind === 'belowTare' && form.grossInput.isErrorRevealed;
@@ -69,7 +82,11 @@ export function MeasureSheet({ details, history, onClose }: SpoolSheetProps): Re
       initialFocusRef={grossFieldRef}
       footer={
         <Button
-          label={resultG === null ? t('common.save') : t('weighing.measure.submit', { weight: formatGrams(resultG) })}
+          label={
+            resultG === null
+              ? t('common.save')
+              : t('weighing.measure.submit', { weight: formatGrams(resultG) })
+          }
           isBusy={isSaving}
           onPress={form.submit}
         />
@@ -88,13 +105,25 @@ export function MeasureSheet({ details, history, onClose }: SpoolSheetProps): Re
         }
       />
       {offersEmpty && (
-        <Button variant="secondary" label={t('weighing.measure.markEmpty')} isDisabled={isSaving} onPress={form.markEmpty} />
+        <Button
+          variant="secondary"
+          label={t('weighing.measure.markEmpty')}
+          isDisabled={isSaving}
+          onPress={form.markEmpty}
+        />
       )}
       <TareField details={details} form={form} />
       {needsInitialWeight(details) && <InitialWeightField input={form.initialWeightInput} />}
-      <WeightPreview details={details} resultG={resultG} typedInitialWeightG={form.initialWeightInput.value} note={getPreviewNote()} />
+      <WeightPreview
+        details={details}
+        resultG={resultG}
+        typedInitialWeightG={form.initialWeightInput.value}
+        note={getPreviewNote()}
+      />
     </BottomSheet>
   );
 }
 
-const styles = StyleSheet.create({ unit: { maxWidth: '45%', paddingRight: spacing.sm, textAlign: 'right' } });
+const styles = StyleSheet.create({
+  unit: { maxWidth: '45%', paddingRight: spacing.sm, textAlign: 'right' },
+});

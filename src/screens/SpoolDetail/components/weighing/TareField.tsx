@@ -12,7 +12,13 @@ import { spacing } from '../../../../theme/metrics';
 import type { MeasureForm } from '../../hooks/useMeasureForm';
 
 /** The stored tare with its source, or a field once the user changes it or there is none. */
-export function TareField({ details, form }: { details: SpoolDetails; form: MeasureForm }): ReactElement {
+export function TareField({
+  details,
+  form,
+}: {
+  details: SpoolDetails;
+  form: MeasureForm;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatGrams } = useFormatters();
   const { storedTare, tareInput } = form;
@@ -38,10 +44,16 @@ export function TareField({ details, form }: { details: SpoolDetails; form: Meas
       <AppText color="textSecondary" numberOfLines={2} style={styles.text}>
         {t('weighing.measure.tare', { weight: formatGrams(storedTare.weightG) })}{' '}
         <AppText color="textMuted">
-          {t(`weighing.measure.tareSource.${storedTare.source}`, { vendor: getVendorName(details.vendor, t) })}
+          {t(`weighing.measure.tareSource.${storedTare.source}`, {
+            vendor: getVendorName(details.vendor, t),
+          })}
         </AppText>
       </AppText>
-      <TextButton text={t('weighing.measure.changeTare')} label={t('weighing.measure.changeTareLabel')} onPress={form.editTare} />
+      <TextButton
+        text={t('weighing.measure.changeTare')}
+        label={t('weighing.measure.changeTareLabel')}
+        onPress={form.editTare}
+      />
     </View>
   );
 }

@@ -33,7 +33,8 @@ export function UsageSheet({ details, history, onClose }: SpoolSheetProps): Reac
   const supportsLength = getGramsPerMillimetre(details.filament) !== null;
 
   function getRangeError(): string | null {
-    if (plan.kind === 'aboveLimit') return t('weighing.usage.aboveLimit', { limit: formatAmount(plan.limit) });
+    if (plan.kind === 'aboveLimit')
+      return t('weighing.usage.aboveLimit', { limit: formatAmount(plan.limit) });
     if (plan.kind === 'lengthUnavailable') return t('weighing.usage.lengthUnavailable');
     return amount.value > 0 ? null : t('weighing.usage.notPositive');
   }
@@ -41,9 +42,11 @@ export function UsageSheet({ details, history, onClose }: SpoolSheetProps): Reac
   function getPreviewNote(): string {
     if (plan.kind !== 'ready') return t('weighing.usage.prompt');
     const lengthMm = convertWeightToLength(plan.remainingWeightG, details.filament);
-    const lengthNote = lengthMm !== null && t('weighing.usage.lengthLeft', { length: formatLength(lengthMm) });
+    const lengthNote =
+      lengthMm !== null && t('weighing.usage.lengthLeft', { length: formatLength(lengthMm) });
     return joinDetails(
-      amount.unit === 'mm' && t('weighing.usage.lengthAsWeight', { weight: formatGrams(plan.amountG) }),
+      amount.unit === 'mm' &&
+        t('weighing.usage.lengthAsWeight', { weight: formatGrams(plan.amountG) }),
       plan.willBeEmpty ? t('weighing.usage.willBeEmpty') : lengthNote,
     );
   }
@@ -57,14 +60,20 @@ export function UsageSheet({ details, history, onClose }: SpoolSheetProps): Reac
       onClose={onClose}
       footer={
         <Button
-          label={plan.kind === 'ready' ? t('weighing.usage.submit', { amount: formatAmount(amount) }) : t('weighing.usage.submitEmpty')}
+          label={
+            plan.kind === 'ready'
+              ? t('weighing.usage.submit', { amount: formatAmount(amount) })
+              : t('weighing.usage.submitEmpty')
+          }
           isBusy={form.isSaving}
           onPress={form.submit}
         />
       }
     >
       {form.notice && <Notice tone="warning" {...form.notice} />}
-      {needsInitialWeight && <InitialWeightField ref={firstFieldRef} input={form.initialWeightInput} />}
+      {needsInitialWeight && (
+        <InitialWeightField ref={firstFieldRef} input={form.initialWeightInput} />
+      )}
       <AmountField
         ref={needsInitialWeight ? undefined : firstFieldRef}
         label={t('weighing.usage.field')}
@@ -76,7 +85,12 @@ export function UsageSheet({ details, history, onClose }: SpoolSheetProps): Reac
             label={t('weighing.usage.unit')}
             segments={[
               { value: 'g', text: 'g', label: t('weighing.usage.grams') },
-              { value: 'mm', text: 'mm', label: t('weighing.usage.millimetres'), isDisabled: !supportsLength },
+              {
+                value: 'mm',
+                text: 'mm',
+                label: t('weighing.usage.millimetres'),
+                isDisabled: !supportsLength,
+              },
             ]}
             value={amount.unit}
             onChange={form.setUnit}
@@ -85,10 +99,17 @@ export function UsageSheet({ details, history, onClose }: SpoolSheetProps): Reac
       />
       <ChipRow>
         {lastUsage && (lastUsage.unit === 'g' || supportsLength) && (
-          <Chip label={t('weighing.usage.last', { amount: formatAmount(lastUsage) })} onPress={() => form.fillAmount(lastUsage)} />
+          <Chip
+            label={t('weighing.usage.last', { amount: formatAmount(lastUsage) })}
+            onPress={() => form.fillAmount(lastUsage)}
+          />
         )}
         {COMMON_AMOUNTS[amount.unit].map((value) => (
-          <Chip key={value} label={formatAmount({ ...amount, value })} onPress={() => form.fillAmount({ ...amount, value })} />
+          <Chip
+            key={value}
+            label={formatAmount({ ...amount, value })}
+            onPress={() => form.fillAmount({ ...amount, value })}
+          />
         ))}
       </ChipRow>
       <WeightPreview

@@ -21,23 +21,37 @@ interface WeightPreviewProps {
   isWarning?: boolean;
 }
 
-export function WeightPreview({ details, resultG, typedInitialWeightG, note, isWarning }: WeightPreviewProps): ReactElement {
+export function WeightPreview({
+  details,
+  resultG,
+  typedInitialWeightG,
+  note,
+  isWarning,
+}: WeightPreviewProps): ReactElement {
   const { t } = useTranslation();
   const { formatGrams } = useFormatters();
   const { formatOptionalGrams } = useWeightText();
   const { spool, filament } = details;
   const currentG = spool.remainingWeightG;
   const initialWeightG = getInitialWeight(spool, filament) || typedInitialWeightG;
-  const getFraction = (weightG: number | null): number => getRemainingFraction(weightG, initialWeightG) ?? 0;
+  const getFraction = (weightG: number | null): number =>
+    getRemainingFraction(weightG, initialWeightG) ?? 0;
 
   return (
     <View
       accessible
       aria-live="polite"
-      aria-label={resultG === null ? note : t('weighing.preview', { weight: formatGrams(resultG), note })}
+      aria-label={
+        resultG === null ? note : t('weighing.preview', { weight: formatGrams(resultG), note })
+      }
       style={styles.preview}
     >
-      <SpoolGauge size={76} color={filament.color} fraction={getFraction(resultG ?? currentG)} previousFraction={getFraction(currentG)} />
+      <SpoolGauge
+        size={76}
+        color={filament.color}
+        fraction={getFraction(resultG ?? currentG)}
+        previousFraction={getFraction(currentG)}
+      />
       <View style={styles.texts}>
         <AppText preset="overline" color="textMuted">
           {t('weighing.remainingAfter')}
