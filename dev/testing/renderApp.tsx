@@ -10,6 +10,7 @@ import { createMemoryStorage, type MemoryStorage } from '../fakes/memoryStorage'
 import type { FakeServer } from '../server/fakeServer';
 import { createStoredItems, startScenarioServer, type AppScenario } from './appScenario';
 import { nodeFetch } from './nodeFetch';
+import { waitForTabTransition } from './userActions';
 
 export interface RenderOptions extends AppScenario {
   /** Runs before the app starts. */
@@ -92,6 +93,7 @@ export async function renderApp(options: RenderOptions = {}): Promise<RenderedAp
     const callCount = fakes.device.calls.length;
     render(<App dependencies={dependencies} />);
     await waitFor(() => expect(fakes.device.calls.slice(callCount)).toContain('hideSplashScreen'));
+    await waitForTabTransition();
     if (waitsForSync) await waitUntilIdle();
   }
 

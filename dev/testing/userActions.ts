@@ -5,7 +5,7 @@ import { StyleSheet, type Role } from 'react-native';
 type Name = string | RegExp;
 type Element = ReturnType<typeof screen.getByRole>;
 
-/** The tab navigator updates once more 32 ms after a switch. */
+/** The tab navigator updates once more 32 ms after it mounts or switches. */
 const TAB_TRANSITION_MS = 50;
 const SPOOL_ROW_NAME = /Spool #(\d+),/;
 
@@ -24,9 +24,13 @@ export async function typeInto(label: Name, text: string): Promise<void> {
   await act(async () => fireEvent.changeText(field, text));
 }
 
+export function waitForTabTransition(): Promise<void> {
+  return act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
+}
+
 export async function openTab(name: string): Promise<void> {
   await tap(name, 'tab');
-  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
+  await waitForTabTransition();
 }
 
 /** Opens a spool's detail by searching the spool list for its id. */

@@ -14,7 +14,7 @@ const HUB_HOLES = [
   { cx: 39.6, cy: 56 },
   { cx: 60.4, cy: 56 },
 ];
-const GROOVE_RADII = Array.from({ length: 13 }, (_, index) => 20 + index * 2.3);
+const GROOVE_RADII = Array.from({ length: 9 }, (_, index) => 21 + index * 3.25);
 const FAINT_OPACITY = 0.28;
 const ANIMATION = { duration: 350 };
 
@@ -56,7 +56,7 @@ function Winding({ color, fraction, opacity }: WindingProps): ReactElement {
             r={radius}
             fill="none"
             stroke={colors.gaugeGroove}
-            strokeWidth={0.6}
+            strokeWidth={0.9}
           />
         ))}
         <Circle {...DISC_CENTER} r={49.5} fill="none" stroke={colors.swatchOutline} />

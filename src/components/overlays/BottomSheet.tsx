@@ -26,6 +26,8 @@ export interface BottomSheetProps {
   initialFocusRef?: RefObject<TextInput | null>;
   /** Fills the screen without a scroll view or gutter, for content that is a virtualised list. */
   hasList?: boolean;
+  /** Limits the height of a list that is too short to fill the screen. */
+  listHeight?: number;
   /** Buttons that stay reachable above the keyboard. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -39,6 +41,7 @@ export function BottomSheet({
   isBusy = false,
   initialFocusRef,
   hasList = false,
+  listHeight,
   footer,
   children,
 }: BottomSheetProps): ReactElement {
@@ -93,7 +96,7 @@ export function BottomSheet({
           onAccessibilityEscape={closeSheet}
           style={[
             styles.sheet,
-            hasList && styles.fill,
+            hasList && listHeight === undefined && styles.fill,
             { paddingBottom: insets.bottom },
             sheetStyle,
           ]}
@@ -117,7 +120,11 @@ export function BottomSheet({
             />
           </View>
           {hasList ? (
-            <View style={styles.fill}>{children}</View>
+            <View
+              style={listHeight === undefined ? styles.fill : { flexShrink: 1, height: listHeight }}
+            >
+              {children}
+            </View>
           ) : (
             <ScrollView
               keyboardShouldPersistTaps="handled"

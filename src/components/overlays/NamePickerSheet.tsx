@@ -1,14 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { foldText } from '../../domain/searchText';
-import { spacing } from '../../theme/metrics';
-import type { IconName } from '../controls/Icon';
+import { CONTROL_HEIGHT, spacing } from '../../theme/metrics';
+import { Icon, type IconName } from '../controls/Icon';
 import { ChoiceRow, ListRow } from '../controls/ListRow';
 import type { PressProps } from '../controls/Touchable';
 import { TextField } from '../forms/TextField';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
+
+/** Room for the field and for one row that is not an existing name. */
+const EXTRA_ROW_COUNT = 3;
 
 export interface NamePickerSheetProps extends Pick<
   BottomSheetProps,
@@ -47,6 +50,10 @@ export function NamePickerSheet({
   const existingName = names.find((name) => name.toLowerCase() === typedName.toLowerCase());
   const isUsable = typedName !== '' && error === null;
 
+  // Based on all names, so that the sheet keeps its height while typing filters them.
+  const listHeight =
+    (names.length + EXTRA_ROW_COUNT) * CONTROL_HEIGHT * useWindowDimensions().fontScale;
+
   function getRowProps(name: string | null): Pick<PressProps, 'isBusy' | 'isDisabled' | 'onPress'> {
     return {
       isBusy: sheet.isBusy && name === chosenName,
@@ -59,13 +66,14 @@ export function NamePickerSheet({
   }
 
   return (
-    <BottomSheet {...sheet} hasList>
+    <BottomSheet {...sheet} hasList listHeight={listHeight}>
       <View style={styles.field}>
         <TextField
           label={fieldLabel}
           value={text}
           error={error}
           onChangeText={setText}
+          leading={<Icon name="search" size={18} color="textMuted" />}
           autoCorrect={false}
           returnKeyType="done"
           onSubmitEditing={isUsable ? getRowProps(existingName ?? typedName).onPress : undefined}

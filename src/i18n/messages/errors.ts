@@ -43,7 +43,7 @@ export const errors = defineMessages({
     },
     spoolNotFound: 'Spool no longer exists',
     offline: 'You’re offline',
-    offlineDetail: 'Changes need a connection to your server. Nothing was saved.',
+    offlineDetail: 'Changes need a connection to your server.',
     storage: 'Couldn’t save on this phone',
     storageDetail: 'Its storage may be full. Data on your server is not affected.',
     notStored: 'Not everything was saved',
@@ -101,7 +101,7 @@ export const errors = defineMessages({
     },
     spoolNotFound: 'Spule existiert nicht mehr',
     offline: 'Du bist offline',
-    offlineDetail: 'Änderungen brauchen eine Verbindung zum Server. Es wurde nichts gespeichert.',
+    offlineDetail: 'Änderungen brauchen eine Verbindung zum Server.',
     storage: 'Speichern auf dem Handy fehlgeschlagen',
     storageDetail:
       'Vielleicht ist der Speicher voll. Die Daten auf deinem Server sind nicht betroffen.',

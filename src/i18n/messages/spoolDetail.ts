@@ -3,6 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const spoolDetail = defineMessages({
   en: {
     remaining: 'Remaining',
+    measureHint: 'Measure to find out',
     used: 'Used',
     initial: 'Initial',
     tare: 'Empty spool',
@@ -65,6 +66,7 @@ export const spoolDetail = defineMessages({
   },
   de: {
     remaining: 'Übrig',
+    measureHint: 'Noch nicht gewogen',
     used: 'Verbraucht',
     initial: 'Anfangs',
     tare: 'Leerspule',

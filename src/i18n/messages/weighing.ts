@@ -8,7 +8,7 @@ export const weighing = defineMessages({
     initialRequired: 'Enter an initial weight above 0.',
     unconfirmed: 'Can’t confirm that this was recorded',
     unconfirmedWithWeight:
-      'The server now reports {{weight}}. If you save again, Spoolsight checks first.',
+      'The spool now has {{weight}}. If you save again, Spoolsight checks first.',
     unconfirmedWithoutWeight:
       'The last known weight is {{weight}}. If you save again, Spoolsight checks first.',
     outdated: 'This spool just changed on the server',
@@ -80,7 +80,7 @@ export const weighing = defineMessages({
     initialRequired: 'Gib ein Anfangsgewicht über 0 ein.',
     unconfirmed: 'Unklar, ob das erfasst wurde',
     unconfirmedWithWeight:
-      'Der Server meldet jetzt {{weight}}. Speicherst du erneut, prüft Spoolsight zuerst nach.',
+      'Aktuelles Restgewicht: {{weight}}. Speicherst du erneut, prüft Spoolsight zuerst nach.',
     unconfirmedWithoutWeight:
       'Letzter bekannter Stand: {{weight}}. Speicherst du erneut, prüft Spoolsight zuerst nach.',
     outdated: 'Die Spule wurde gerade auf dem Server geändert',

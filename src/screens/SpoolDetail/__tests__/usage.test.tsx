@@ -141,6 +141,7 @@ test('a resend after an unconfirmed usage that the server did apply sends nothin
   await tap('Log 120 g');
   await screen.findByText(UNCONFIRMED);
   await app.setAirplaneMode(false);
+  expect(screen.getByLabelText(/^Remaining after saving: 680 g/)).toBeOnTheScreen();
   await tap('Log 120 g');
   await screen.findByText('120 g recorded');
   expect(app.listWrites()).toEqual(['PUT /spool/1/use']);

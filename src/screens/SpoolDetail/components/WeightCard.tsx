@@ -76,7 +76,7 @@ export function WeightCard({ entry }: { entry: SpoolEntry }): ReactElement {
           <WeightFigure preset={isLargeFigure ? 'figureLarge' : 'figureMedium'} text={figure} />
           <AppText color="textMuted" style={styles.share}>
             {joinDetails(percent, lengthMm !== null && formatLength(lengthMm)) ||
-              t('records.weightUnknown')}
+              t('spoolDetail.measureHint')}
           </AppText>
           <Badge
             icon={STATUS_ICONS[status]}

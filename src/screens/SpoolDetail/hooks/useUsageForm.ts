@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatDecimalInput } from '../../../domain/decimalInput';
 import type { UsageAmount, UsageUnit } from '../../../domain/recordFields';
 import type { SpoolDetails } from '../../../domain/records';
-import { planUsage, type UsagePlan } from '../../../domain/usagePlan';
+import { isUsageApplied, planUsage, type UsagePlan } from '../../../domain/usagePlan';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useWrite } from '../../../hooks/useWrite';
 import { logUsage, type LogUsageOutcome, type PendingUsage } from '../../../operations/logUsage';
@@ -16,6 +16,8 @@ export interface UsageForm {
   amountInput: NumberInput;
   initialWeightInput: NumberInput;
   amount: UsageAmount;
+  /** The spool that `plan` starts from. */
+  previewed: SpoolDetails;
   plan: UsagePlan;
   notice: UnsavedOutcomeState<PendingUsage>['notice'];
   isSaving: boolean;
@@ -40,7 +42,14 @@ export function useUsageForm(
 
   const amount = { value: amountInput.value ?? 0, unit };
   const input = { amount, initialWeightG: initialWeightInput.value };
-  const plan = planUsage(details, input);
+  // A sync may show that the unconfirmed attempt arrived. Saving then sends nothing, so the preview
+  // must not subtract the amount a second time.
+  const isPendingApplied =
+    pendingAttempt && isUsageApplied(pendingAttempt.before, details.spool, pendingAttempt.amountG);
+  const previewed = isPendingApplied
+    ? { ...details, spool: { ...details.spool, ...pendingAttempt.before } }
+    : details;
+  const plan = planUsage(previewed, input);
 
   function handleOutcome(outcome: LogUsageOutcome): void {
     if (outcome.kind === 'previewOutdated' || outcome.kind === 'unconfirmed')
@@ -64,6 +73,7 @@ export function useUsageForm(
     amountInput,
     initialWeightInput,
     amount,
+    previewed,
     plan,
     notice,
     isSaving,
@@ -77,7 +87,7 @@ export function useUsageForm(
       initialWeightInput.revealError();
       if (plan.kind !== 'ready') return;
       runWrite({
-        send: (repository) => logUsage(repository, details, input, pendingAttempt),
+        send: (repository) => logUsage(repository, previewed, input, pendingAttempt),
         onSuccess: handleOutcome,
       });
     },

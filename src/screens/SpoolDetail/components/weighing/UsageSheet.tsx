@@ -113,7 +113,7 @@ export function UsageSheet({ details, history, onClose }: SpoolSheetProps): Reac
         ))}
       </ChipRow>
       <WeightPreview
-        details={details}
+        details={form.previewed}
         resultG={plan.kind === 'ready' ? plan.remainingWeightG : null}
         typedInitialWeightG={form.initialWeightInput.value}
         note={getPreviewNote()}
