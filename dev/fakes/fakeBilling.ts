@@ -12,7 +12,7 @@ const PLAN_DURATIONS_MS = { monthly: 30 * DAY_MS, yearly: 365 * DAY_MS };
 export interface FakeBilling extends Billing {
   setEntitlement(entitlement: Entitlement): void;
   /** What `restore` finds, as after a purchase on another phone. */
-  setRestorableEntitlement(entitlement: Entitlement): void;
+  setRestorableEntitlement(entitlement: Entitlement | null): void;
   /** How purchases and restores end. `unavailable` also fails `getStatus`. */
   setOutcome(outcome: 'success' | BillingErrorCode): void;
   setDelay(milliseconds: number): void;
