@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -29,7 +29,8 @@ function ThemedApp(): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = preference === 'system' ? systemScheme : preference;
 
-  useEffect(() => {
+  // A layout effect runs before the navigator hides the splash screen.
+  useLayoutEffect(() => {
     device.applyTheme(preference, THEME_COLORS[colorScheme].background);
   }, [device, preference, colorScheme]);
 

@@ -35,7 +35,8 @@ export interface Subscription {
   restore(): Promise<TransactionOutcome | null>;
 }
 
-export function useSubscription(): Subscription {
+/** `failureClearance` is the `bottomClearance` of the toasts after which the user may try again. */
+export function useSubscription(failureClearance?: number): Subscription {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const showToast = useToast();
@@ -61,6 +62,7 @@ export function useSubscription(): Subscription {
       kind: TOAST_KINDS[outcome],
       title: t(`paywall.outcomes.${outcome}.title`),
       detail: t(`paywall.outcomes.${outcome}.detail`),
+      bottomClearance: outcome === outcomes.active ? undefined : failureClearance,
     });
     return outcome;
   }

@@ -10,6 +10,8 @@ export interface ToastMessage {
   title: string;
   detail?: string;
   action?: ToastAction;
+  /** Points between the toast and the safe area. The default clears a tab bar or a form's footer. */
+  bottomClearance?: number;
 }
 
 export interface OverlayState {

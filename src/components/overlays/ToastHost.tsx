@@ -61,20 +61,14 @@ const TOAST_CONFIG: ToastConfig = { success: (params) => <ToastCard {...params} 
 /** Where toasts appear. A sheet has its own outlet, because its native modal covers the app's. */
 export function ToastOutlet({ position }: { position: 'top' | 'bottom' }): ReactElement {
   const insets = useSafeAreaInsets();
-  return (
-    <Toast
-      config={TOAST_CONFIG}
-      position={position}
-      topOffset={insets.top + spacing.sm}
-      bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
-    />
-  );
+  return <Toast config={TOAST_CONFIG} position={position} topOffset={insets.top + spacing.sm} />;
 }
 
 /** Shows and announces the overlay store's toast, and carries it over when a sheet closes. */
 export function ToastHost(): ReactElement {
   const { overlay } = useStores();
   const { toast, openSheetCount } = useStore(overlay);
+  const bottomInset = useSafeAreaInsets().bottom;
 
   useEffect(() => {
     if (!toast) return;
@@ -88,12 +82,13 @@ export function ToastHost(): ReactElement {
     const isBrief = toast.kind !== 'error' && !toast.action;
     Toast.show({
       props: toast,
+      bottomOffset: bottomInset + (toast.bottomClearance ?? BOTTOM_CLEARANCE),
       visibilityTime: isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS,
       onHide: () => {
         if (overlay.getState().toast === toast) overlay.setState({ toast: null });
       },
     });
-  }, [toast, openSheetCount, overlay]);
+  }, [toast, openSheetCount, overlay, bottomInset]);
 
   return <ToastOutlet position="bottom" />;
 }

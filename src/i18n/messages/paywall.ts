@@ -55,9 +55,9 @@ export const paywall = defineMessages({
   },
   de: {
     productName: 'Spoolsight Pro',
-    title: 'Bestand direkt am Drucker pflegen',
+    title: 'Bestand am Drucker pflegen',
     abilities: {
-      usage: { title: 'Verbrauch buchen und wiegen', detail: 'Bei jeder Spule mit zweimal Tippen' },
+      usage: { title: 'Verbrauch buchen und wiegen', detail: 'Zweimal tippen genügt' },
       editing: {
         title: 'Alles anlegen und bearbeiten',
         detail: 'Spulen, Filamente, Hersteller, Lagerorte',

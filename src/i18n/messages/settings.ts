@@ -12,7 +12,8 @@ export const settings = defineMessages({
       retest: 'Test connection',
       moved: 'The server’s API has changed',
       movedDetail: 'Open “Edit server” and save it again.',
-      disconnect: 'Disconnect',
+      disconnect: 'Disconnect server',
+      disconnectConfirm: 'Disconnect',
       disconnectTitle: 'Disconnect from this server?',
       disconnectMessage:
         'The address, token, offline copy and usage history are removed from this phone. Nothing is deleted on the server.',
@@ -54,6 +55,7 @@ export const settings = defineMessages({
       moved: 'Die API des Servers hat sich geändert',
       movedDetail: 'Öffne „Server bearbeiten“ und speichere ihn erneut.',
       disconnect: 'Verbindung trennen',
+      disconnectConfirm: 'Trennen',
       disconnectTitle: 'Verbindung zum Server trennen?',
       disconnectMessage:
         'Adresse, Token, Offline-Kopie und Verlauf werden von diesem Handy entfernt. Auf dem Server wird nichts gelöscht.',
@@ -73,7 +75,11 @@ export const settings = defineMessages({
     subscription: {
       title: 'Abo',
       free: 'Gratisversion',
-      actions: { free: 'Pro abonnieren', expired: 'Pro verlängern', active: 'Was enthalten ist' },
+      actions: {
+        free: 'Pro abonnieren',
+        expired: 'Pro verlängern',
+        active: 'Enthaltene Funktionen',
+      },
     },
     demo: 'Demomodus',
     demoDetail: 'Beispieldaten statt deines Servers. Änderungen verfallen beim Beenden.',

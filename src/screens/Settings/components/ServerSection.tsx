@@ -63,7 +63,7 @@ function SavedServer({ connection, onEdit }: SavedServerProps): ReactElement {
           subtitle={connection.baseUrl}
           message={t('settings.server.disconnectMessage')}
           confirm={{
-            label: t('settings.server.disconnect'),
+            label: t('settings.server.disconnectConfirm'),
             variant: 'destructive',
             isBusy: actions.isDisconnecting,
             onPress: actions.disconnectServer,
