@@ -56,6 +56,8 @@ export async function addLocation(
 export type RenameLocationOutcome =
   | InvalidName
   | { kind: 'unchanged' }
+  /** The server no longer lists the old name, and nothing was sent. */
+  | { kind: 'notFound' }
   /** `name` exists and nothing was sent. Resend with `allowsMerge` once the user confirms. */
   | { kind: 'mergeRequired'; name: string }
   /** FilaMan keeps listing the old, now empty location after a merge. */
@@ -78,6 +80,8 @@ export async function renameLocation(
   const name = existingName ?? typedName.trim();
   const isRenamed = (names: string[]): boolean => names.includes(name) && !names.includes(oldName);
   if (isRenamed(locations)) return { kind: 'renamed', name, isOldNameListed: false };
+  // Spoolman answers the rename of an unknown location with 200.
+  if (!locations.includes(oldName)) return { kind: 'notFound' };
   if (existingName !== undefined && !allowsMerge) return { kind: 'mergeRequired', name };
 
   await confirmLocationWrite(repository, repository.renameLocation(oldName, name), isRenamed);

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type Role } from 'react-native';
 import { MIN_ROW_HEIGHT, spacing } from '../../theme/metrics';
 import { AppText } from '../controls/AppText';
 import { Badge } from '../controls/Badge';
@@ -14,6 +14,8 @@ interface RecordRowProps extends PressProps {
   /** A further line under the metadata. */
   footnote?: ReactNode;
   trailing?: ReactNode;
+  role?: Role;
+  isChecked?: boolean;
 }
 
 /** The layout of a spool, filament, manufacturer or location row. `label` is its whole sentence. */

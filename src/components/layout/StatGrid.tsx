@@ -31,5 +31,5 @@ export function StatGrid({ stats }: { stats: Detail[] }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  stat: { flexGrow: 1 },
+  stat: { flexGrow: 1, maxWidth: '100%' },
 });
