@@ -62,6 +62,14 @@ export function isUsageApplied(before: WeightState, after: WeightState, amountG:
   return isSameWeight(consumedG, amountG) || isSameWeight(consumedG, cappedAmountG);
 }
 
+export function isUsageAppliedTwice(
+  before: WeightState,
+  after: WeightState,
+  amountG: number,
+): boolean {
+  return !isUsageApplied(before, after, amountG) && isUsageApplied(before, after, 2 * amountG);
+}
+
 /**
  * Returns `before` plus what others consumed between `before` and `after`, so that undoing a usage
  * of `amountG` does not undo theirs.

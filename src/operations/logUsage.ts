@@ -6,6 +6,7 @@ import { getSpoolWeights, isSameWeight } from '../domain/spoolWeights';
 import {
   includeConcurrentUsage,
   isUsageApplied,
+  isUsageAppliedTwice,
   planUsage,
   type UsageInput,
 } from '../domain/usagePlan';
@@ -53,6 +54,28 @@ function createUnconfirmedOutcome(
   return { kind: 'unconfirmed', spool, error: pendingAttempt.error, pendingAttempt };
 }
 
+/**
+ * A phone's HTTP stack resends a request by itself when a reused connection closes before the
+ * response, and JavaScript cannot turn that off. If the server applied both, one is taken back.
+ * A failed correction rejects as an unknown outcome.
+ */
+async function consumeOnce(
+  repository: InventoryRepository,
+  before: Spool,
+  amount: UsageAmount,
+  amountG: number,
+): Promise<Spool> {
+  const { spool } = await repository.consumeFilament(before.id, amount);
+  if (!isUsageAppliedTwice(before, spool, amountG)) return spool;
+
+  const weights = { ...getSpoolWeights(spool), usedWeightG: before.usedWeightG + amountG };
+  const corrected = await captureError(repository.updateSpool(spool.id, { weights }));
+  if (corrected instanceof InventoryError || !isUsageApplied(before, corrected.spool, amountG)) {
+    throw new InventoryError('server', `Spool ${spool.id} still counts ${amountG} g twice`);
+  }
+  return corrected.spool;
+}
+
 async function sendUsage(
   repository: InventoryRepository,
   spool: Spool,
@@ -60,10 +83,10 @@ async function sendUsage(
   amountG: number,
 ): Promise<LogUsageOutcome> {
   const before = getWeightState(spool);
-  const result = await captureError(repository.consumeFilament(spool.id, amount));
+  const result = await captureError(consumeOnce(repository, spool, amount, amountG));
   if (!(result instanceof InventoryError)) {
-    const after = getWeightState(result.spool);
-    return createRecordedOutcome(includeConcurrentUsage(before, after, amountG), result.spool);
+    const after = getWeightState(result);
+    return createRecordedOutcome(includeConcurrentUsage(before, after, amountG), result);
   }
   if (!isOutcomeUnknown(result)) throw result;
 

@@ -80,6 +80,38 @@ describe('logUsage', () => {
     expect((await undoWeightChange(repository, change)).record.remainingWeightG).toBe(795);
   });
 
+  describe('when the HTTP stack sends the request twice', () => {
+    async function fetchUsageTwice(url, init) {
+      if (url.endsWith('/use')) await nodeFetch(url, init);
+      return nodeFetch(url, init);
+    }
+
+    test.each([
+      ['spoolman-0.27', 120, 680],
+      ['spoolman-0.27', 500, 300],
+      ['filaman', 120, 680],
+      ['filaman', 500, 300],
+    ])('%s counts %p g once', async (behavior, amountG, expectedWeightG) => {
+      const { createRepository, details, read } = await startFixture(behavior);
+      await logUsage(
+        createRepository({ fetchFunction: fetchUsageTwice }),
+        details,
+        createGramInput(amountG),
+      );
+      expect(read('/spool/1').remaining_weight).toBe(expectedWeightG);
+    });
+
+    test('a failed correction is unconfirmed and shows the current weight', async () => {
+      const { createRepository, details, server } = await startFixture();
+      server.injectFault({ method: 'PATCH' }, createDrop(false));
+      const repository = createRepository({ fetchFunction: fetchUsageTwice });
+      expect(await logUsage(repository, details, createGramInput(120))).toMatchObject({
+        kind: 'unconfirmed',
+        spool: { remainingWeightG: 560 },
+      });
+    });
+  });
+
   test('rejects with notFound for a deleted spool', async () => {
     const { server, repository, details } = await startFixture();
     server.request('DELETE', '/spool/1');
