@@ -49,3 +49,11 @@ export function parseDecimalInput(text: string, language: 'en' | 'de'): DecimalI
 export function formatDecimalInput(value: number, language: 'en' | 'de'): string {
   return INPUT_FORMAT.format(value).replace(/^-0$/, '0').replace('.', DECIMAL_MARKS[language]);
 }
+
+/** Like `formatDecimalInput`, with an empty field for a missing value. */
+export function formatOptionalInput(
+  value: number | null | undefined,
+  language: 'en' | 'de',
+): string {
+  return typeof value === 'number' ? formatDecimalInput(value, language) : '';
+}

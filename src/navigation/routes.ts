@@ -24,12 +24,28 @@ export type StackParams = {
   VendorDetail: { vendorId: number };
   LocationDetail: { name: string };
 
-  /** Edits `spoolId`, or adds a spool with `filamentId` and `location` prefilled. */
-  SpoolForm: { spoolId?: number; filamentId?: number; location?: string } | undefined;
-  /** Edits `filamentId`, or adds a filament: a copy of `templateId`, or one of `vendorId`. */
-  FilamentForm: { filamentId?: number; templateId?: number; vendorId?: number } | undefined;
-  /** Edits `vendorId`, or adds a manufacturer. */
-  VendorForm: { vendorId?: number } | undefined;
+  /**
+   * Edits `spoolId`, or adds a spool with `filamentId` and `location` prefilled. A nested filament
+   * form returns its record in `createdFilamentId`.
+   */
+  SpoolForm:
+    | { spoolId?: number; filamentId?: number; location?: string; createdFilamentId?: number }
+    | undefined;
+  /**
+   * Edits `filamentId`, or adds a filament: a copy of `templateId`, or one of `vendorId`. With
+   * `isNested` it returns to the spool form. A nested manufacturer form sets `createdVendorId`.
+   */
+  FilamentForm:
+    | {
+        filamentId?: number;
+        templateId?: number;
+        vendorId?: number;
+        isNested?: boolean;
+        createdVendorId?: number;
+      }
+    | undefined;
+  /** Edits `vendorId`, or adds a manufacturer. With `isNested` it returns to the filament form. */
+  VendorForm: { vendorId?: number; name?: string; isNested?: boolean } | undefined;
 
   WriteTag: { spoolId: number };
   /** A tag whose UID is held by no spool, or by the several spools in `matchingIds`. */

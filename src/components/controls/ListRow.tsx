@@ -18,6 +18,7 @@ export interface ListRowProps extends PressProps {
   isDestructive?: boolean;
   role?: Role;
   isChecked?: boolean;
+  isExpanded?: boolean;
 }
 
 /** A pressable row of a `RowGroup` or a picker. */

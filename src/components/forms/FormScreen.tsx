@@ -1,8 +1,12 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTROL_HEIGHT, spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/themeContext';
@@ -17,10 +21,16 @@ interface FormScreenProps {
   hasUnsavedChanges: boolean;
   /** Buttons that stay reachable above the keyboard. */
   footer: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
-export function FormScreen({ hasUnsavedChanges, footer, children }: FormScreenProps): ReactElement {
+export function FormScreen({
+  hasUnsavedChanges,
+  footer,
+  scrollRef,
+  children,
+}: FormScreenProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -31,6 +41,7 @@ export function FormScreen({ hasUnsavedChanges, footer, children }: FormScreenPr
   return (
     <View style={styles.screen}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={FOCUSED_FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

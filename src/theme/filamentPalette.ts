@@ -1,0 +1,21 @@
+/** The colour editor's palette, as filament colours (`RRGGBB`). */
+export const FILAMENT_PALETTE = [
+  { name: 'black', hex: '000000' },
+  { name: 'darkGrey', hex: '44484D' },
+  { name: 'grey', hex: '8A8F96' },
+  { name: 'silver', hex: 'C4C8CE' },
+  { name: 'white', hex: 'FFFFFF' },
+  { name: 'beige', hex: 'E6D3AE' },
+  { name: 'brown', hex: '7A4A26' },
+  { name: 'red', hex: 'D32F2F' },
+  { name: 'orange', hex: 'F57C1F' },
+  { name: 'gold', hex: 'D4AF37' },
+  { name: 'yellow', hex: 'FBDC2E' },
+  { name: 'lime', hex: '8BD62F' },
+  { name: 'green', hex: '218C45' },
+  { name: 'teal', hex: '14A8A2' },
+  { name: 'lightBlue', hex: '6EBEF0' },
+  { name: 'blue', hex: '1E56C8' },
+  { name: 'purple', hex: '7A3FB0' },
+  { name: 'pink', hex: 'EC5FA5' },
+] as const;
