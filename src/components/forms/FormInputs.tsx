@@ -39,9 +39,7 @@ function BoundInput({
   ...textField
 }: InputProps<string>): ReactElement {
   const { t } = useTranslation();
-  const { value, error, onChange, onBlur, containerRef, inputRef } = useFormField<string>(
-    path
-  );
+  const { value, error, onChange, onBlur, containerRef, inputRef } = useFormField<string>(path);
   return (
     <View ref={containerRef} collapsable={false}>
       <TextField

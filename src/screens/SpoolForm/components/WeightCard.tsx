@@ -17,7 +17,6 @@ import { useFormField } from '../../../hooks/useFormField';
 import { spacing } from '../../../theme/metrics';
 import { useWeightPreview } from '../hooks/useWeightPreview';
 
-
 export function WeightCard({ context }: { context: FormContext<Spool> }): ReactElement {
   const { t, language, stored } = context;
   const { formatGrams } = useFormatters();
