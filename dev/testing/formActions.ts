@@ -18,7 +18,7 @@ export function openMoreSection(): Promise<void> {
 
 export async function selectFilament(name: string): Promise<void> {
   await tap(/^Filament, /);
-  await tap(new RegExp(`^${name}, `));
+  await tap(new RegExp(`^${name}, `), 'radio');
 }
 
 export async function submitForm(app: RenderedApp, buttonName = 'Save'): Promise<void> {

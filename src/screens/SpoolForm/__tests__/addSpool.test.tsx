@@ -77,8 +77,8 @@ test('finds a filament by its colour', async () => {
   await openForm();
   await tap(/^Filament, /);
   await typeInto('Search filaments', 'red');
-  expect(screen.getByRole('button', { name: /^Lipstick, / })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Azure, / })).toBeNull();
+  expect(screen.getByRole('radio', { name: /^Lipstick, / })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: /^Azure, / })).toBeNull();
 });
 
 test('another filament replaces prefilled weights and keeps typed ones', async () => {

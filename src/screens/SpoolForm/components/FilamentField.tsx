@@ -59,7 +59,8 @@ export function FilamentField({ createdFilamentId, onSelect }: FilamentFieldProp
         badge={filament.material}
         subtitle={joinDetails(vendorName, weight)}
         trailing={isSelected && <Icon name="checkmark" color="accentText" />}
-        isSelected={isSelected}
+        role="radio"
+        isChecked={isSelected}
         onPress={() => selectFilament(filament.id)}
       />
     );
