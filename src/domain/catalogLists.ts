@@ -72,7 +72,13 @@ export function listFilamentItems(
         compareText(first.nameKey, second.nameKey) || first.filament.id - second.filament.id,
     )
     .map((entry) => ({
-      ...entry,
+      // Listed field by field: spreading is several times slower without a JIT compiler.
+      filament: entry.filament,
+      vendor: entry.vendor,
+      materialKey: entry.materialKey,
+      colorFamilies: entry.colorFamilies,
+      nameKey: entry.nameKey,
+      searchText: entry.searchText,
       kind: 'filament',
       stock: getCatalogStock(spoolsByFilament.get(entry.filament.id) ?? []),
     }));

@@ -1,7 +1,7 @@
 import type { SpoolEntry } from './entries';
 import type { FilamentColor } from './records';
 import { getInitialWeight, getRemainingFraction } from './spoolWeights';
-import { groupStock, sumStock } from './stockSummary';
+import { sumStock } from './stockSummary';
 
 export interface CatalogStock {
   spoolCount: number;
@@ -15,13 +15,23 @@ export function getCatalogStock(spools: SpoolEntry[]): CatalogStock {
   return { spoolCount, weightG: isUnknown ? null : weightG };
 }
 
-/** The distinct colours of `spools`, starting with that of the filament with the most weight. */
+function getColorKey({ hexes, direction }: FilamentColor): string | undefined {
+  return hexes.length > 1 ? `${direction} ${hexes.join()}` : hexes[0];
+}
+
+/** The distinct colours of `spools`, heaviest first. */
 export function listColors(spools: SpoolEntry[]): FilamentColor[] {
-  const colorsByKey = new Map<string, FilamentColor>();
-  for (const { key: color } of groupStock(spools, (entry) => entry.filament.color)) {
-    colorsByKey.set(`${color.direction} ${color.hexes.join()}`, color);
+  const groups = new Map<string | undefined, { color: FilamentColor; weightG: number }>();
+  for (const { spool, filament } of spools) {
+    const key = getColorKey(filament.color);
+    const weightG = spool.remainingWeightG ?? 0;
+    const group = groups.get(key);
+    if (group) group.weightG += weightG;
+    else groups.set(key, { color: filament.color, weightG });
   }
-  return [...colorsByKey.values()];
+  return [...groups.values()]
+    .sort((first, second) => second.weightG - first.weightG)
+    .map(({ color }) => color);
 }
 
 /** The remaining share (0–1) of the combined initial weight. Unknown weights are left out. */

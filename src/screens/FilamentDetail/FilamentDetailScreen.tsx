@@ -60,7 +60,7 @@ export function FilamentDetailScreen({
         <FilamentSummaryCard filament={filament} spools={spools} />
         <ActionTiles
           tiles={[
-            { icon: 'add-circle-outline', ...addSpool },
+            { icon: 'add-circle-outline', ...addSpool, label: t('catalog.addSpoolTile') },
             {
               icon: 'copy-outline',
               label: t('catalog.filament.duplicate'),

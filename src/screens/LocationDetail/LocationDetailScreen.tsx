@@ -62,7 +62,7 @@ export function LocationDetailScreen({
         <GroupSummaryCard activeSpools={activeSpools} />
         <ActionTiles
           tiles={[
-            { icon: 'add-circle-outline', ...addSpool },
+            { icon: 'add-circle-outline', ...addSpool, label: t('catalog.addSpoolTile') },
             {
               icon: 'swap-horizontal',
               label: t('catalog.move.open'),

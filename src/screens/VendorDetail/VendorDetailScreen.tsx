@@ -65,7 +65,7 @@ export function VendorDetailScreen({
           tiles={[
             {
               icon: 'add-circle-outline',
-              label: t('catalog.filament.add'),
+              label: t('catalog.addFilamentTile'),
               ...guardWrite(() => navigation.navigate('FilamentForm', { vendorId })),
             },
             {

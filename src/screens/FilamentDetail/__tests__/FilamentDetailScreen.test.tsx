@@ -40,7 +40,7 @@ test('a free user reads the stock and the fields, extra fields included', async 
 
 test('every write requires a subscription', async () => {
   await openFilament('Lipstick', { isPro: false });
-  for (const label of ['Add spool', 'Duplicate', 'Delete']) {
+  for (const label of ['Edit', 'Add spool', 'Duplicate', 'Delete']) {
     expect(await findControl(label)).toHaveProp('accessibilityHint', 'Requires subscription');
   }
 });

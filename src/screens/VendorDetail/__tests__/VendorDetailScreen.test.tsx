@@ -36,7 +36,7 @@ test('a free user reads the stock and the fields, extra fields included', async 
 
 test('every write requires a subscription', async () => {
   await openVendor('Acme', { isPro: false });
-  for (const label of ['Add filament', 'Delete']) {
+  for (const label of ['Edit', 'Add filament', 'Delete']) {
     expect(await findControl(label)).toHaveProp('accessibilityHint', 'Requires subscription');
   }
 });
