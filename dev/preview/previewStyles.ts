@@ -17,12 +17,12 @@ iframe {
   flex: none; width: 390px; height: min(844px, 100% - 16px); border: 8px solid #000; border-radius: 28px;
   box-shadow: 0 12px 48px var(--shadow);
 }
-aside { flex: 0 1 480px; max-height: 100%; overflow-y: auto; }
+aside { flex: 0 1 540px; max-height: 100%; overflow-y: auto; }
 h1 { margin: 0; font-size: 22px; }
 h2 { margin: 0; font-size: 11px; letter-spacing: 1.1px; text-transform: uppercase; color: var(--textMuted); }
 p { margin: 4px 0 0; color: var(--textSecondary); }
 section { display: grid; gap: 12px; margin-top: 12px; padding: 16px; border-radius: 16px; background: var(--card); }
-[role='group'] { display: grid; grid-template-columns: 96px 1fr; align-items: baseline; }
+[role='group'] { display: grid; grid-template-columns: 104px 1fr; align-items: baseline; }
 [role='group'] > :last-child { display: flex; flex-wrap: wrap; gap: 6px; }
 button, input {
   padding: 6px 10px; border: 1px solid var(--borderStrong); border-radius: 8px;

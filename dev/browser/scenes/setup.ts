@@ -24,6 +24,14 @@ export const scenes: Scene[] = [
     scenario: FIRST_LAUNCH,
     show: ({ waitForText, t }) => waitForText(t('onboarding.title')),
   },
+  {
+    name: 'onboarding-smallest-phone',
+    scenario: FIRST_LAUNCH,
+    async show({ page, waitForText, t }) {
+      await page.setViewportSize({ width: 320, height: 568 });
+      await waitForText(t('onboarding.title'));
+    },
+  },
   { name: 'empty', scenario: FIRST_LAUNCH, show: (app) => openSetup(app) },
   {
     name: 'found',

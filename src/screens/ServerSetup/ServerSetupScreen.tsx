@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { AppText } from '../../components/controls/AppText';
 import { SwitchRow } from '../../components/controls/SwitchRow';
 import { TextButton } from '../../components/controls/TextButton';
@@ -62,12 +62,14 @@ export function ServerSetupScreen(): ReactElement {
           onSubmitEditing={() => submitForm('test')}
           containerStyle={styles.address}
         />
-        <SwitchRow
-          label={t('serverSetup.trust')}
-          detail={t('serverSetup.trustDetail')}
-          isOn={form.isTrusted}
-          onChange={form.setTrusted}
-        />
+        <View style={styles.trust}>
+          <SwitchRow
+            label={t('serverSetup.trust')}
+            detail={t('serverSetup.trustDetail')}
+            isOn={form.isTrusted}
+            onChange={form.setTrusted}
+          />
+        </View>
       </RowGroup>
       <Card title={t('serverSetup.token')} style={styles.tokenCard}>
         <AppText preset="caption" color="textMuted">
@@ -96,5 +98,6 @@ export function ServerSetupScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   address: { padding: spacing.lg },
+  trust: { paddingVertical: spacing.sm },
   tokenCard: { paddingBottom: spacing.sm },
 });
