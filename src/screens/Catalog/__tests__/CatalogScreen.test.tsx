@@ -42,13 +42,14 @@ test('an empty list offers to add a record', async () => {
 });
 
 test('a failed first sync can be retried', async () => {
-  const { server } = await renderCatalog('Filaments', {
+  const { server, waitUntilIdle } = await renderCatalog('Filaments', {
     prepareServer: (server) =>
       server.injectFault({ count: Infinity }, { kind: 'respond', status: 401, body: '' }),
   });
   await screen.findByText('Server refused — check token');
   server.clearFaults();
   await tap('Retry');
+  await waitUntilIdle();
   expect(await findControl(/^Azure,/)).toBeOnTheScreen();
 });
 

@@ -45,6 +45,12 @@ test('every write requires a subscription', async () => {
   }
 });
 
+test('"Add spool" opens the form with the filament chosen', async () => {
+  await openFilament('Azure');
+  await tap('Add spool');
+  expect(await findControl(/^Filament, .*Azure/)).toBeOnTheScreen();
+});
+
 test('archived spools are listed on request', async () => {
   await openFilament('Lipstick');
   expect(listSpoolIds()).toEqual([1, 2]);

@@ -38,6 +38,12 @@ test('every write requires a subscription', async () => {
   }
 });
 
+test('"Add spool" opens the form with the location chosen', async () => {
+  await openLocation('Basement');
+  await tap('Add spool');
+  expect(await findControl('Location, Basement')).toBeOnTheScreen();
+});
+
 test('after a move that fails part-way, the retry moves the remaining spool', async () => {
   const { server } = await openLocation('Basement');
   await tap('Move spools here');

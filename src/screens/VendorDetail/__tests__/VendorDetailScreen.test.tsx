@@ -41,6 +41,12 @@ test('every write requires a subscription', async () => {
   }
 });
 
+test('"Add filament" opens the form with the manufacturer chosen', async () => {
+  await openVendor('Müller');
+  await tap('Add filament');
+  expect(await findControl('Manufacturer, Müller')).toBeOnTheScreen();
+});
+
 test('a filament row opens the filament', async () => {
   await openVendor('Acme');
   await tap(/^Azure,/);
