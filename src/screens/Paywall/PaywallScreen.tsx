@@ -32,7 +32,7 @@ export function PaywallScreen(): ReactElement {
             <AppText preset="overline" color="accentText">
               {t('paywall.productName')}
             </AppText>
-            <AppText role="heading" preset={isNarrow ? 'heading' : 'title'}>
+            <AppText role="heading" preset={isNarrow ? 'heading' : 'recordTitle'}>
               {t('paywall.title')}
             </AppText>
           </View>
