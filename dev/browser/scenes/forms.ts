@@ -2,6 +2,7 @@ import type { PreviewApp } from '../previewApp';
 import type { Scene } from '../scene';
 import { EMPTY_SNAPSHOT, LONG_NAME_SNAPSHOT } from '../sceneInventories';
 
+const SCROLL_ANIMATION_MS = 800;
 const CREATE_SPOOL = { method: 'POST', path: /^\/spool$/ };
 
 const tapPrefix = (app: PreviewApp, text: string) => app.tap(new RegExp(`^${text}`));
@@ -22,6 +23,7 @@ async function editSpool(app: PreviewApp): Promise<void> {
 
 async function showMoreSection(app: PreviewApp): Promise<void> {
   await tapPrefix(app, `${app.t('forms.more')}, `);
+  await app.page.waitForTimeout(SCROLL_ANIMATION_MS);
   await app.scrollBy(3000);
 }
 
@@ -88,7 +90,7 @@ export const scenes: Scene[] = [
       await fillSpoolForm(app);
       await app.typeInto(app.t('forms.spool.quantity'), '5');
       app.server.injectFault({ ...CREATE_SPOOL, count: 2 }, { kind: 'delay', milliseconds: 0 });
-      app.server.injectFault(CREATE_SPOOL, { kind: 'drop', afterApplying: false });
+      app.server.injectFault(CREATE_SPOOL, { kind: 'respond', status: 503, body: '' });
       await app.tap(app.t('forms.spool.add', { count: 5 }));
       await app.waitForText(app.t('forms.spool.partlyAddedDetail'));
     },

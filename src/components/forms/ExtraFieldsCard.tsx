@@ -73,6 +73,9 @@ function RangeControl({ definition, value, error, onChange, onBlur }: ControlPro
     <FieldLayout label={definition.name} error={error}>
       <View style={styles.range}>
         {renderBound(t('forms.from'), lowerText, (text) => onChange([text, upperText]))}
+        <AppText color="textMuted" aria-hidden>
+          –
+        </AppText>
         {renderBound(t('forms.to'), upperText, (text) => onChange([lowerText, text]))}
       </View>
     </FieldLayout>
@@ -179,7 +182,7 @@ export function ExtraFieldsCard({
 }
 
 const styles = StyleSheet.create({
-  range: { flexDirection: 'row', gap: spacing.md },
+  range: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   bound: { flex: 1 },
   unit: { maxWidth: '40%' },
 });

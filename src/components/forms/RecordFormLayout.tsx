@@ -34,7 +34,10 @@ export function RecordFormLayout<Output>({
   const scrollToField = useCallback((view: View) => {
     if (contentRef.current === null) return;
     view.measureLayout(contentRef.current, (_left, top) =>
-      scrollRef.current?.scrollTo({ y: Math.max(0, top - spacing.xxl) }),
+      // One frame later the native scroll view has the height of a section that just expanded.
+      requestAnimationFrame(() =>
+        scrollRef.current?.scrollTo({ y: Math.max(0, top - spacing.xxl) }),
+      ),
     );
   }, []);
 

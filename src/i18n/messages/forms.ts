@@ -4,6 +4,7 @@ export const forms = defineMessages({
   en: {
     more: 'More',
     extraFields: 'Extra fields',
+    withExtraFields: '{{detail}}, extra fields',
     notSet: 'Not set',
     now: 'Now',
     setToNow: 'Set {{label}} to now',
@@ -59,7 +60,7 @@ export const forms = defineMessages({
       partlyAddedDetail: 'Save again to add the rest. Nothing is added twice.',
       conflictTitle: 'The weight has changed',
       conflictMessage:
-        'The server now has {{current}} used on this spool, perhaps from a print. Your entry makes it {{edited}}.',
+        'The server now shows {{current}} as used, perhaps after a print. With your entry, {{edited}} would count as used.',
       saveAnyway: 'Save my weight',
       keepServerWeight: 'Keep the server’s weight',
     },
@@ -134,6 +135,7 @@ export const forms = defineMessages({
   de: {
     more: 'Mehr',
     extraFields: 'Zusatzfelder',
+    withExtraFields: '{{detail}}, Zusatzfelder',
     notSet: 'Keine Angabe',
     now: 'Jetzt',
     setToNow: '{{label}} auf jetzt setzen',

@@ -43,7 +43,7 @@ export function ColorRow({ color, hex, index, onEdit, onChange }: ColorRowProps)
       >
         <ColorSwatch color={{ hexes: [hex], direction: null }} size={32} />
         <View style={styles.texts}>
-          <AppText preset="rowTitle" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText preset="rowTitle" color="accentText" numberOfLines={1} adjustsFontSizeToFit>
             {code}
           </AppText>
           {opacity && (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup, ChipRow } from '../../../components/controls/Chip';
 import { FormTextInput } from '../../../components/forms/FormInputs';
 import {
@@ -15,6 +15,7 @@ import {
 } from '../../../domain/materialPresets';
 import { useSetting } from '../../../hooks/appContext';
 import { useSuggestions } from '../../../hooks/useSuggestions';
+import { spacing } from '../../../theme/metrics';
 import type { FilamentValues } from '../filamentSchema';
 
 const AS_USER_INPUT = { shouldDirty: true, shouldValidate: true };
@@ -37,7 +38,12 @@ export function MaterialField(): ReactElement {
 
   return (
     <View>
-      <FormTextInput name="material" autoCapitalize="characters" onChangeText={suggestSettings} />
+      <FormTextInput
+        name="material"
+        autoCapitalize="characters"
+        onChangeText={suggestSettings}
+        containerStyle={styles.materialInput}
+      />
       <ChipRow>
         {MATERIAL_PRESETS.map((preset) => (
           <Chip
@@ -76,3 +82,5 @@ export function DiameterChips(): ReactElement {
     </ChipGroup>
   );
 }
+
+const styles = StyleSheet.create({ materialInput: { marginBottom: spacing.xs } });
