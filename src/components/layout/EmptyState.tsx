@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/themeContext';
 import { AppText } from '../controls/AppText';
@@ -11,14 +11,21 @@ interface EmptyStateProps {
   icon?: IconName;
   title: string;
   message: string;
+  style?: StyleProp<ViewStyle>;
   /** What to do next. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  style,
+  children,
+}: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, style]}>
       {icon ? (
         <View style={styles.iconCircle}>
           <Icon name={icon} size={34} color="textMuted" />

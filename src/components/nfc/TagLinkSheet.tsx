@@ -34,7 +34,6 @@ export function TagLinkSheet({ link }: { link: TagLink }): ReactElement | null {
   const sheet = {
     title: t(`nfc.link.${question.kind}.title`),
     subtitle: getSpoolLabel(details, t),
-    confirm: getButtonProps(question.kind),
     onClose: link.dismissQuestion,
   };
 
@@ -44,12 +43,13 @@ export function TagLinkSheet({ link }: { link: TagLink }): ReactElement | null {
       return entry ? getSpoolLabel(entry, t) : `#${id}`;
     });
     const message = t('nfc.link.moveTag.message', { holders: holderLabels.join(', ') });
-    return <ConfirmSheet {...sheet} message={message} />;
+    return <ConfirmSheet {...sheet} message={message} confirm={getButtonProps('moveTag')} />;
   }
   return (
     <ConfirmSheet
       {...sheet}
       message={t(question.canKeep ? 'nfc.link.keepLotNr.message' : 'nfc.link.replaceLotNr.message')}
+      confirm={{ ...getButtonProps('replaceLotNr'), variant: 'destructive' }}
       alternative={question.canKeep ? getButtonProps('keepLotNr') : undefined}
     >
       <RowGroup>

@@ -117,7 +117,6 @@ export const nfc = defineMessages({
         message:
           'The data is on the tag, but it won’t open spool #{{id}} until it is linked. You don’t need the tag for that.',
       },
-      skipLink: 'Leave unlinked',
     },
     unlink: {
       action: 'Unlink',
@@ -248,7 +247,6 @@ export const nfc = defineMessages({
         message:
           'Die Daten sind auf dem Tag. Spule #{{id}} öffnet er aber erst, wenn er verknüpft ist. Dafür brauchst du den Tag nicht.',
       },
-      skipLink: 'Nicht verknüpfen',
     },
     unlink: {
       action: 'Trennen',

@@ -98,12 +98,12 @@ export const scan = defineMessages({
     notCheckedDetail: '{{record}} ist nicht auf diesem Handy und dein Server ist nicht erreichbar.',
     camera: {
       undetermined: {
-        title: 'Etikett einer Spule scannen',
+        title: 'Etikett scannen',
         message: 'Spoolsight liest mit der Kamera nur QR-Codes und macht keine Fotos.',
         action: 'Kamera einschalten',
       },
       denied: {
-        title: 'Kein Zugriff auf die Kamera',
+        title: 'Kein Kamerazugriff',
         message: 'Erlaube ihn in den Einstellungen deines Handys oder gib die ID der Spule ein.',
         action: 'Einstellungen öffnen',
       },

@@ -78,7 +78,7 @@ export function ScanScreen(): ReactElement {
           <ScanActions
             isPrimary={hasCamera}
             isReadingTag={nfcSession.status === 'reading' || (isLookingUp && !hasCamera)}
-            onReadTag={readTag}
+            onReadTag={() => void readTag()}
             onEnterId={() => setIsEnteringId(true)}
           />
         </View>

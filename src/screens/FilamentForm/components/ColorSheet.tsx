@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { SpoolGauge } from '../../../components/drawings/SpoolGauge';
+import { ColorPalette } from '../../../components/forms/ColorPalette';
 import { TextField } from '../../../components/forms/TextField';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { parseRgba } from '../../../domain/color';
@@ -16,7 +17,6 @@ import {
 } from '../../../domain/colorEditing';
 import type { FilamentColor } from '../../../domain/records';
 import { spacing } from '../../../theme/metrics';
-import { ColorPalette } from './ColorPalette';
 import { SpectrumPicker } from './SpectrumPicker';
 
 const METHODS = ['palette', 'picker'] as const;

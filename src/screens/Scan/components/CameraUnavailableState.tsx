@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { EmptyState } from '../../../components/layout/EmptyState';
 import { useDependencies } from '../../../hooks/appContext';
@@ -25,6 +26,7 @@ export function CameraUnavailableState({ camera }: { camera: Camera }): ReactEle
   };
   return (
     <EmptyState
+      style={styles.state}
       icon={ICONS[status]}
       title={t(`scan.camera.${status}.title`)}
       message={t(`scan.camera.${status}.message`)}
@@ -33,3 +35,5 @@ export function CameraUnavailableState({ camera }: { camera: Camera }): ReactEle
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ state: { paddingVertical: 0, paddingHorizontal: 0 } });

@@ -51,6 +51,6 @@ export function ScanActions({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: spacing.sm },
   note: { width: '100%', textAlign: 'center' },
 });

@@ -21,7 +21,7 @@ export function Viewfinder({ isLookingUp }: { isLookingUp: boolean }): ReactElem
   return (
     <View style={styles.container}>
       <View aria-hidden>
-        <Svg width={size} height={size} viewBox="0 0 100 100">
+        <Svg width={size} height={size} viewBox="-1 -1 102 102">
           <Path
             d={CORNERS_PATH}
             fill="none"

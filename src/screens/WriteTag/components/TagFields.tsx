@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/controls/AppText';
 import { ColorSwatch } from '../../../components/drawings/ColorSwatch';
+import { ColorPalette } from '../../../components/forms/ColorPalette';
 import { TextField } from '../../../components/forms/TextField';
 import { Card } from '../../../components/layout/Card';
 import { Notice } from '../../../components/layout/Notice';
@@ -17,6 +18,7 @@ const TEMPERATURE_FIELDS = ['minTemp', 'maxTemp'] as const;
 export function TagFields({ form }: { form: TagForm }): ReactElement {
   const { t } = useTranslation();
   const { material, hexes } = form.draft;
+  const colorField = form.getField('color');
   const isUnknownMaterial = material !== '' && !parseOpenSpoolMaterial(material).isKnownType;
 
   return (
@@ -46,8 +48,13 @@ export function TagFields({ form }: { form: TagForm }): ReactElement {
               autoCapitalize="characters"
               autoCorrect={false}
               leading={<ColorSwatch color={{ hexes, direction: null }} size={24} />}
-              {...form.getField('color')}
+              {...colorField}
             />
+          )}
+          {form.needsColor && (
+            <View style={styles.palette}>
+              <ColorPalette selectedHex={hexes[0] ?? null} onSelect={colorField.onChangeText} />
+            </View>
           )}
           <AppText preset="caption" color="textMuted">
             {t('nfc.write.missingHelp')}
@@ -74,6 +81,7 @@ export function TagFields({ form }: { form: TagForm }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  palette: { marginHorizontal: -spacing.lg },
   range: { flexDirection: 'row', gap: spacing.md },
   rangeField: { flex: 1 },
 });

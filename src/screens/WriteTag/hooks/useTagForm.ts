@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useState, type RefCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { normalizeHexColor } from '../../../domain/color';
 import {
   buildOpenSpoolMessage,
@@ -19,6 +20,7 @@ import { readNumber } from '../../../i18n/readNumber';
 export type TagFieldName = Exclude<DraftProblem, 'reversedRange'>;
 
 export interface TagField {
+  ref: RefCallback<TextInput>;
   value: string;
   error: string | null;
   onChangeText(text: string): void;
@@ -33,7 +35,7 @@ export interface TagForm {
   needsMaterial: boolean;
   needsColor: boolean;
   getField(name: TagFieldName): TagField;
-  /** Errors stay hidden until this is called, so that a half-typed value is not reported. */
+  /** Shows the errors and focuses the first invalid field. Until then half-typed text has none. */
   showErrors(): void;
 }
 
@@ -43,6 +45,7 @@ export function useTagForm(details: SpoolDetails): TagForm {
   const language = useSetting('language');
   const [edits, setEdits] = useState<Partial<Record<TagFieldName, string>>>({});
   const [areErrorsShown, setAreErrorsShown] = useState(false);
+  const [inputs] = useState(() => new Map<string, TextInput | null>());
 
   const { filament } = details;
   const material = edits.material ?? filament.material ?? '';
@@ -85,10 +88,16 @@ export function useTagForm(details: SpoolDetails): TagForm {
     needsMaterial: !parseOpenSpoolMaterial(filament.material ?? '').isKnownType,
     needsColor: defaults.hexes.length === 0,
     getField: (name) => ({
+      ref: (input) => void inputs.set(name, input),
       value: texts[name],
       error: areErrorsShown ? errors[name] : null,
       onChangeText: (text) => setEdits((previous) => ({ ...previous, [name]: text })),
     }),
-    showErrors: () => setAreErrorsShown(true),
+    showErrors() {
+      setAreErrorsShown(true);
+      const [invalidName] = Object.entries(errors).find(([, error]) => error !== null) ?? [];
+      // The keyboard would cover the colour palette.
+      if (invalidName && invalidName !== 'color') inputs.get(invalidName)?.focus();
+    },
   };
 }

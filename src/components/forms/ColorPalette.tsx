@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Touchable } from '../../../components/controls/Touchable';
-import { ColorSwatch } from '../../../components/drawings/ColorSwatch';
-import { FILAMENT_PALETTE } from '../../../theme/filamentPalette';
-import { radii } from '../../../theme/metrics';
-import { createStylesHook } from '../../../theme/themeContext';
+import { Touchable } from '../controls/Touchable';
+import { ColorSwatch } from '../drawings/ColorSwatch';
+import { FILAMENT_PALETTE } from '../../theme/filamentPalette';
+import { radii } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/themeContext';
 
 interface ColorPaletteProps {
   selectedHex: string | null;
