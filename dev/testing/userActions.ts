@@ -25,7 +25,7 @@ export async function typeInto(label: Name, text: string): Promise<void> {
 }
 
 export function waitForTabTransition(): Promise<void> {
-  return act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
+  return act(() => new Promise<void>((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
 }
 
 export async function openTab(name: string): Promise<void> {
