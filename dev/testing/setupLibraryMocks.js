@@ -22,4 +22,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// Selects React Native's own mock of Animated, whose animations end at once.
+Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', { value: true });
+
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
