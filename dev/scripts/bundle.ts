@@ -5,8 +5,8 @@ import { PROJECT_ROOT, runExpo } from './expoCli';
 
 const PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_SOURCE = /^\/(dev\/|src\/.*__tests__\/)/;
-/** The dev entry's variable, the fakes' global and the token that the tests use. */
-const DEVELOPMENT_STRINGS = ['FAKE_SERVER_URL', 'spoolsightFakes', 'test-token'];
+/** The dev entry's variable, the fakes' global and the tokens that the tests use. */
+const DEVELOPMENT_STRINGS = ['FAKE_SERVER_URL', 'spoolsightFakes', 's3cret', 'Bearer abc'];
 
 /** The Hermes compiler has no build for Linux on Arm. */
 const canCompileBytecode = !(process.platform === 'linux' && process.arch === 'arm64');

@@ -9,6 +9,7 @@ export function usePushScreen(): PushScreen {
   const navigation = useNavigation();
   return useCallback(
     (name, params) => {
+      // The second tap of a double tap arrives when this screen has already lost focus.
       if (navigation.isFocused()) navigation.dispatch(StackActions.push(name, params));
     },
     [navigation],

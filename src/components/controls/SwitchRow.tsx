@@ -11,6 +11,8 @@ interface SwitchRowProps extends Pick<ListRowProps, 'label' | 'detail' | 'icon' 
 /** The whole row is the switch, for touch and for screen readers. */
 export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps): ReactElement {
   const colors = useColors();
+  // react-native-web reads the second name, and phones the first.
+  const thumbColors = { thumbColor: colors.switchThumb, activeThumbColor: colors.switchThumb };
   return (
     <ListRow
       {...row}
@@ -22,7 +24,7 @@ export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps): ReactElem
           <Switch
             value={isOn}
             trackColor={{ false: colors.neutralFill, true: colors.accent }}
-            thumbColor={colors.switchThumb}
+            {...thumbColors}
           />
         </View>
       }
