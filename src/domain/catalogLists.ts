@@ -4,7 +4,8 @@ import type { FilamentEntry, SpoolEntry } from './entries';
 import { searchFilaments } from './entrySearch';
 import { listLocationNames, type Inventory } from './inventory';
 import type { FilamentColor, Vendor } from './records';
-import { compareText, foldText, sortByName, splitSearchWords } from './searchText';
+import { foldText, sortByName, splitSearchWords } from './searchText';
+import { groupByKey, sortByText } from './sorting';
 import { groupStock, listActiveSpools } from './stockSummary';
 
 export const CATALOG_KINDS = ['filament', 'vendor', 'location'] as const;
@@ -45,17 +46,6 @@ export interface CatalogList {
   searchItems(query: string): CatalogItem[];
 }
 
-function groupByKey<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
-
 function summarizeGroup(name: string, spools: SpoolEntry[]): GroupItem {
   return { searchText: foldText(name), stock: getCatalogStock(spools), colors: listColors(spools) };
 }
@@ -66,22 +56,21 @@ export function listFilamentItems(
   activeSpools: SpoolEntry[],
 ): FilamentItem[] {
   const spoolsByFilament = groupByKey(activeSpools, (entry) => entry.filament.id);
-  return Array.from(filaments)
-    .sort(
-      (first, second) =>
-        compareText(first.nameKey, second.nameKey) || first.filament.id - second.filament.id,
-    )
-    .map((entry) => ({
-      // Listed field by field: spreading is several times slower without a JIT compiler.
-      filament: entry.filament,
-      vendor: entry.vendor,
-      materialKey: entry.materialKey,
-      colorFamilies: entry.colorFamilies,
-      nameKey: entry.nameKey,
-      searchText: entry.searchText,
-      kind: 'filament',
-      stock: getCatalogStock(spoolsByFilament.get(entry.filament.id) ?? []),
-    }));
+  return sortByText(
+    filaments,
+    (entry) => entry.nameKey,
+    (entry) => entry.filament.id,
+  ).map((entry) => ({
+    // Listed field by field: spreading is several times slower without a JIT compiler.
+    filament: entry.filament,
+    vendor: entry.vendor,
+    materialKey: entry.materialKey,
+    colorFamilies: entry.colorFamilies,
+    nameKey: entry.nameKey,
+    searchText: entry.searchText,
+    kind: 'filament',
+    stock: getCatalogStock(spoolsByFilament.get(entry.filament.id) ?? []),
+  }));
 }
 
 function listVendorItems(inventory: Inventory, activeSpools: SpoolEntry[]): VendorItem[] {

@@ -22,7 +22,7 @@ export function splitSearchWords(query: string): string[] {
     .filter((word) => word !== '');
 }
 
-export function compareText(first: string, second: string): number {
+function compareText(first: string, second: string): number {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }

@@ -1,6 +1,7 @@
 import { getEntryStatus, type SpoolEntry } from './entries';
 import { getPrinterLabel } from './printerTag';
-import { sortByName } from './searchText';
+import { foldText } from './searchText';
+import { sortByText } from './sorting';
 import { sortSpools } from './spoolSort';
 import type { SpoolStatus } from './spoolStatus';
 
@@ -25,7 +26,8 @@ export interface StockSummary extends StockTotal {
   statusCounts: Record<SpoolStatus, number>;
   /** Low spools by ascending weight, then empty ones. */
   almostEmpty: AlmostEmptySpool[];
-  loadedSpools: { entry: SpoolEntry; printerLabel: string }[];
+  /** By printer name. */
+  loadedSpools: SpoolEntry[];
   materials: StockGroup<string | null>[];
   vendors: StockGroup<number | null>[];
 }
@@ -39,77 +41,81 @@ export function sumStock(entries: SpoolEntry[]): StockTotal {
   return { spoolCount: entries.length, weightG };
 }
 
-/** Totals per key, heaviest first. */
-export function groupStock<Key>(
-  entries: SpoolEntry[],
-  getKey: (entry: SpoolEntry) => Key,
-): StockGroup<Key>[] {
-  const groups = new Map<Key, StockGroup<Key>>();
-  for (const entry of entries) {
-    const key = getKey(entry);
-    let group = groups.get(key);
-    if (!group) {
-      group = { key, spoolCount: 0, weightG: 0 };
-      groups.set(key, group);
-    }
+function addToGroup<Key>(groups: Map<Key, StockGroup<Key>>, key: Key, weightG: number): void {
+  const group = groups.get(key);
+  if (group) {
     group.spoolCount += 1;
-    group.weightG += entry.spool.remainingWeightG ?? 0;
+    group.weightG += weightG;
+  } else {
+    groups.set(key, { key, spoolCount: 1, weightG });
   }
+}
+
+function listHeaviestFirst<Key>(groups: Map<Key, StockGroup<Key>>): StockGroup<Key>[] {
   return [...groups.values()].sort((first, second) => second.weightG - first.weightG);
 }
 
-export function listLoadedSpools(entries: SpoolEntry[]): StockSummary['loadedSpools'] {
-  const loadedSpools: StockSummary['loadedSpools'] = [];
-  for (const entry of entries) {
-    const printerLabel = getPrinterLabel(entry.spool.comment);
-    if (printerLabel !== null) loadedSpools.push({ entry, printerLabel });
-  }
-  loadedSpools.sort((first, second) => first.entry.spool.id - second.entry.spool.id);
-  return sortByName(loadedSpools, (loadedSpool) => loadedSpool.printerLabel);
+/** Totals per key, heaviest first. */
+export function groupStock<Key>(
+  entries: Iterable<SpoolEntry>,
+  getKey: (entry: SpoolEntry) => Key,
+): StockGroup<Key>[] {
+  const groups = new Map<Key, StockGroup<Key>>();
+  for (const entry of entries) addToGroup(groups, getKey(entry), entry.spool.remainingWeightG ?? 0);
+  return listHeaviestFirst(groups);
 }
 
-/** Archived spools count nowhere. */
+/** Archived spools count nowhere. One pass, since this runs after every write. */
 export function summarizeStock(entries: Iterable<SpoolEntry>, lowThresholdG: number): StockSummary {
-  const activeSpools = listActiveSpools(entries);
-  const byStatus: Record<SpoolStatus, SpoolEntry[]> = {
-    full: [],
-    ok: [],
-    low: [],
-    empty: [],
-    unknown: [],
-  };
-  const usableCountByFilament = new Map<number, number>();
-  for (const entry of activeSpools) {
-    const status = getEntryStatus(entry, lowThresholdG);
-    byStatus[status].push(entry);
-    const usableCount = usableCountByFilament.get(entry.filament.id) ?? 0;
-    usableCountByFilament.set(entry.filament.id, usableCount + (status === 'empty' ? 0 : 1));
-  }
-  const getUsableCount = (entry: SpoolEntry): number =>
-    usableCountByFilament.get(entry.filament.id) ?? 0;
+  const total = { spoolCount: 0, weightG: 0 };
+  const statusCounts = { full: 0, ok: 0, low: 0, empty: 0, unknown: 0 };
+  const materials = new Map<string | null, StockGroup<string | null>>();
+  const vendors = new Map<number | null, StockGroup<number | null>>();
+  const nonEmptyCountByFilament = new Map<number, number>();
+  const lowSpools: SpoolEntry[] = [];
+  const emptySpools: SpoolEntry[] = [];
+  const loadedSpools: SpoolEntry[] = [];
 
+  for (const entry of entries) {
+    const { spool } = entry;
+    if (spool.archived) continue;
+    const weightG = spool.remainingWeightG ?? 0;
+    const status = getEntryStatus(entry, lowThresholdG);
+    const nonEmptyCount = nonEmptyCountByFilament.get(spool.filamentId) ?? 0;
+
+    total.spoolCount += 1;
+    total.weightG += weightG;
+    statusCounts[status] += 1;
+    addToGroup(materials, entry.materialKey, weightG);
+    addToGroup(vendors, entry.filament.vendorId, weightG);
+    nonEmptyCountByFilament.set(spool.filamentId, nonEmptyCount + (status === 'empty' ? 0 : 1));
+    if (status === 'low') lowSpools.push(entry);
+    if (status === 'empty') emptySpools.push(entry);
+    if (spool.comment && getPrinterLabel(spool.comment)) loadedSpools.push(entry);
+  }
+
+  const countNonEmpty = ({ spool }: SpoolEntry): number =>
+    nonEmptyCountByFilament.get(spool.filamentId) ?? 0;
   return {
-    ...sumStock(activeSpools),
-    filamentCount: usableCountByFilament.size,
-    statusCounts: {
-      full: byStatus.full.length,
-      ok: byStatus.ok.length,
-      low: byStatus.low.length,
-      empty: byStatus.empty.length,
-      unknown: byStatus.unknown.length,
-    },
+    ...total,
+    statusCounts,
+    filamentCount: nonEmptyCountByFilament.size,
     almostEmpty: [
-      ...sortSpools(byStatus.low, 'remaining').map((entry) => ({
+      ...sortSpools(lowSpools, 'remaining').map((entry) => ({
         entry,
-        spareCount: getUsableCount(entry) - 1,
+        spareCount: countNonEmpty(entry) - 1,
       })),
-      ...sortSpools(byStatus.empty, 'lastUsed').map((entry) => ({
+      ...sortSpools(emptySpools, 'lastUsed').map((entry) => ({
         entry,
-        spareCount: getUsableCount(entry),
+        spareCount: countNonEmpty(entry),
       })),
     ],
-    loadedSpools: listLoadedSpools(activeSpools),
-    materials: groupStock(activeSpools, (entry) => entry.materialKey),
-    vendors: groupStock(activeSpools, (entry) => entry.filament.vendorId),
+    loadedSpools: sortByText(
+      loadedSpools,
+      ({ spool }) => foldText(getPrinterLabel(spool.comment) ?? ''),
+      ({ spool }) => spool.id,
+    ),
+    materials: listHeaviestFirst(materials),
+    vendors: listHeaviestFirst(vendors),
   };
 }

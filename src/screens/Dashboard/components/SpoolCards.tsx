@@ -54,7 +54,7 @@ export function LoadedSpoolsCard({
 
   return (
     <RowGroup title={t('dashboard.loaded')}>
-      {visibleItems.map(({ entry }) => (
+      {visibleItems.map((entry) => (
         <SpoolRow key={entry.spool.id} entry={entry} onPress={openSpool} />
       ))}
       {toggle}
