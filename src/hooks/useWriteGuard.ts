@@ -11,8 +11,14 @@ export type WriteLock = 'subscription' | 'offline';
 /** Props for a shared control. A locked control looks disabled and stays pressable. */
 export interface GuardedPress {
   lock: WriteLock | null;
+  hint?: string;
   onPress(): void;
 }
+
+const LOCK_HINTS = {
+  subscription: 'common.requiresSubscription',
+  offline: 'common.unavailableOffline',
+} as const;
 
 function isSubscribed({ entitlement }: { entitlement: Entitlement }): boolean {
   return getSubscriptionStatus(entitlement, Date.now()) === 'active';
@@ -54,5 +60,6 @@ export function useWriteGuard(): (action: () => void) => GuardedPress {
     }
   }
 
-  return (action) => ({ lock, onPress: () => attemptWrite(action) });
+  const hint = lock ? t(LOCK_HINTS[lock]) : undefined;
+  return (action) => ({ lock, hint, onPress: () => attemptWrite(action) });
 }

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, type Role, type StyleProp, type ViewStyle } from 'react-native';
 import type { WriteLock } from '../../hooks/useWriteGuard';
 
-/** What every pressable control accepts. `guardWrite` supplies `onPress` and `lock`. */
+/** What every pressable control accepts. `guardWrite` supplies `onPress`, `lock` and `hint`. */
 export interface PressProps {
   label: string;
   onPress(): void;
@@ -22,16 +21,10 @@ interface TouchableProps extends PressProps {
   children?: ReactNode;
 }
 
-const LOCK_HINTS = {
-  subscription: 'common.requiresSubscription',
-  offline: 'common.unavailableOffline',
-} as const;
-
 /** The base of every control: role, label, state and pressed feedback. */
 export function Touchable({
   label,
   onPress,
-  lock,
   hint,
   role = 'button',
   isDisabled = false,
@@ -42,12 +35,11 @@ export function Touchable({
   style,
   children,
 }: TouchableProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Pressable
       role={role}
       aria-label={label}
-      accessibilityHint={lock ? t(LOCK_HINTS[lock]) : hint}
+      accessibilityHint={hint}
       aria-busy={isBusy}
       aria-checked={isChecked}
       aria-selected={isSelected}

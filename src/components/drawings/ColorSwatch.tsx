@@ -13,6 +13,19 @@ interface ColorSwatchProps {
 /** The outline keeps black and white visible on either theme. */
 export function ColorSwatch({ color, size = 40 }: ColorSwatchProps): ReactElement {
   const { swatchOutline } = useColors();
+  const [firstHex] = color.hexes;
+
+  // Most swatches are one opaque colour, and a plain view costs a list row far less than an SVG.
+  if (color.hexes.length === 1 && firstHex?.length === 6) {
+    const dot = {
+      width: size,
+      height: size,
+      borderRadius: size / 2,
+      backgroundColor: `#${firstHex}`,
+    };
+    return <View style={[dot, { borderWidth: 1, borderColor: swatchOutline }]} />;
+  }
+
   const outlineWidth = (2 * DISC_RADIUS) / size;
   return (
     <View aria-hidden>

@@ -36,15 +36,19 @@ function Footnote({
   );
 }
 
+interface RemainingLevelProps {
+  entry: SpoolEntry;
+  status: SpoolStatus;
+  statusText: string;
+  weightText: string;
+}
+
 function RemainingLevel({
   entry,
   status,
-}: {
-  entry: SpoolEntry;
-  status: SpoolStatus;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { formatWholeGrams } = useFormatters();
+  statusText,
+  weightText,
+}: RemainingLevelProps): ReactElement {
   const { remainingWeightG } = entry.spool;
   const fraction = getRemainingFraction(
     remainingWeightG,
@@ -57,14 +61,11 @@ function RemainingLevel({
       {remainingWeightG ? (
         <View style={styles.inline}>
           {status === 'low' && <Icon name="warning" size={13} color={textColor} />}
-          <WeightFigure
-            text={formatWholeGrams(remainingWeightG)}
-            color={status === 'low' ? textColor : undefined}
-          />
+          <WeightFigure text={weightText} color={status === 'low' ? textColor : undefined} />
         </View>
       ) : (
         <AppText preset={status === 'empty' ? 'figure' : 'label'} color={textColor}>
-          {t(`records.status.${status}`)}
+          {statusText}
         </AppText>
       )}
       <LevelBar fraction={fraction ?? 0} color={fill} />
@@ -95,6 +96,9 @@ export const SpoolRow = memo(function SpoolRow({
   const vendorName = vendor && getVendorName(vendor, t);
   const printer = getPrinterLabel(spool.comment);
 
+  const statusText = t(`records.status.${status}`);
+  const weightText = formatWholeGrams(spool.remainingWeightG ?? 0);
+
   const sentenceParts = [
     name,
     filament.material,
@@ -103,8 +107,8 @@ export const SpoolRow = memo(function SpoolRow({
     note ?? spool.location,
     spool.remainingWeightG === null
       ? t('records.weightUnknown')
-      : t('records.weightLeft', { weight: formatWholeGrams(spool.remainingWeightG) }),
-    status !== 'unknown' && t(`records.status.${status}`),
+      : t('records.weightLeft', { weight: weightText }),
+    status !== 'unknown' && statusText,
     printer && t('records.loadedIn', { printer }),
     spool.archived && t('records.archived'),
   ];
@@ -139,7 +143,14 @@ export const SpoolRow = memo(function SpoolRow({
           )}
         </>
       }
-      trailing={<RemainingLevel entry={entry} status={status} />}
+      trailing={
+        <RemainingLevel
+          entry={entry}
+          status={status}
+          statusText={statusText}
+          weightText={weightText}
+        />
+      }
     />
   );
 });

@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { radii, spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/themeContext';
 
+/** Rows within this many points of the viewport are rendered, again on each search keystroke. */
+const OFFSCREEN_DISTANCE = 150;
+
 interface CardListProps<Item> extends Pick<
   FlashListProps<Item>,
   'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'refreshControl'
@@ -28,6 +31,7 @@ export function CardList<Item>({
   return (
     <FlashList
       data={items}
+      drawDistance={OFFSCREEN_DISTANCE}
       keyExtractor={(item) => String(getKey(item))}
       renderItem={({ item, index }) => (
         <View

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactElement } from 'react';
+import { useDeferredValue, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { IconButton } from '../../components/controls/IconButton';
@@ -26,6 +26,8 @@ export function DashboardScreen(): ReactElement {
   const refreshControl = usePullToRefresh();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
+  // The lower cards follow one frame later, so that the first one shows the stock sooner.
+  const lowerSummary = useDeferredValue(summary, null);
   const hasSpools = summary !== null && summary.spoolCount > 0;
 
   return (
@@ -42,9 +44,13 @@ export function DashboardScreen(): ReactElement {
           <>
             <StockCard summary={summary} />
             <AlmostEmptyCard spools={summary.almostEmpty} />
-            <MaterialsCard materials={summary.materials} totalWeightG={summary.weightG} />
-            <LoadedSpoolsCard spools={summary.loadedSpools} />
-            <VendorsCard vendors={summary.vendors} />
+          </>
+        )}
+        {hasSpools && lowerSummary && (
+          <>
+            <MaterialsCard materials={lowerSummary.materials} totalWeightG={lowerSummary.weightG} />
+            <LoadedSpoolsCard spools={lowerSummary.loadedSpools} />
+            <VendorsCard vendors={lowerSummary.vendors} />
           </>
         )}
       </ScrollContent>

@@ -52,7 +52,7 @@ test('loaded spools are shown with their printer', async () => {
 test('the material chart has a text equivalent', async () => {
   await renderApp();
   expect(
-    screen.getByLabelText('Material distribution: PLA 60%, PETG 24%, ASA 11%, TPU 5%'),
+    await screen.findByLabelText('Material distribution: PLA 60%, PETG 24%, ASA 11%, TPU 5%'),
   ).toBeOnTheScreen();
 });
 
