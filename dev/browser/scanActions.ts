@@ -24,7 +24,7 @@ export async function readTag(app: PreviewApp, options: FakeTagOptions): Promise
 
 export async function openWriteTag(app: PreviewApp, spoolId: number): Promise<void> {
   await app.openSpool(spoolId);
-  await app.tap(app.t('spoolDetail.writeTag'));
+  await app.tap(app.t('nfc.write.title'));
   await app.waitForText(app.t('nfc.write.payload'));
 }
 

@@ -1,18 +1,9 @@
 import type { CatalogKind } from '../../../src/domain/catalogLists';
-import type { FakeServer } from '../../server/fakeServer';
 import { generateInventory } from '../../server/generateInventory';
 import { CATALOG_SNAPSHOT } from '../../testing/catalogFixtures';
-import type { PreviewApp } from '../previewApp';
-import type { Scene } from '../scene';
+import { chainSteps, stallRequests, type Scene, type Step } from '../scene';
 import { EMPTY_SNAPSHOT, LONG_NAME_SNAPSHOT } from '../sceneInventories';
 
-type Step = (app: PreviewApp) => Promise<void>;
-
-const runSteps =
-  (...steps: Step[]): Step =>
-  async (app) => {
-    for (const step of steps) await step(app);
-  };
 const openList =
   (kind: CatalogKind): Step =>
   async (app) => {
@@ -20,13 +11,13 @@ const openList =
     await app.tap(app.t(`catalog.${kind}.plural`), 'radio');
   };
 const openRecord = (kind: CatalogKind, name: string): Step =>
-  runSteps(openList(kind), async (app) => {
+  chainSteps(openList(kind), async (app) => {
     await app.typeInto(app.t(`catalog.${kind}.search`), name);
     await app.tap(new RegExp(`^${name}(?!.*#)`));
   });
 const askToDelete: Step = (app) => app.tap(app.t('common.delete'));
 const confirmDelete = (kind: CatalogKind): Step =>
-  runSteps(askToDelete, (app) => app.tap(app.t(`catalog.${kind}.delete`)));
+  chainSteps(askToDelete, (app) => app.tap(app.t(`catalog.${kind}.delete`)));
 const waitForRefusal: Step = (app) => app.waitForText(/still in use|noch verwendet/);
 const saveName =
   (action: 'add' | 'rename', name: string): Step =>
@@ -40,8 +31,6 @@ const scrollToEnd: Step = async (app) => {
   await app.scrollBy(2000);
 };
 
-const stallRequests = (server: FakeServer): void =>
-  server.injectFault({ count: Infinity }, { kind: 'stall', afterApplying: false });
 const longNames = { inventory: LONG_NAME_SNAPSHOT, isPro: false };
 const large = { inventory: generateInventory(1200) };
 
@@ -50,7 +39,7 @@ export const scenes: Scene[] = [
   { name: 'vendors', show: openList('vendor') },
   { name: 'locations', show: openList('location') },
   { name: 'filament', show: openRecord('filament', 'Sunset Fade') },
-  { name: 'filament-end', show: runSteps(openRecord('filament', 'Lagoon Teal'), scrollToEnd) },
+  { name: 'filament-end', show: chainSteps(openRecord('filament', 'Lagoon Teal'), scrollToEnd) },
   { name: 'vendor', show: openRecord('vendor', 'Extrudr') },
   { name: 'location', show: openRecord('location', 'Dry box') },
   { name: 'location-unused', show: openRecord('location', 'Basement') },
@@ -59,59 +48,59 @@ export const scenes: Scene[] = [
     scenario: { inventory: CATALOG_SNAPSHOT },
     show: openRecord('filament', 'Spare'),
   },
-  { name: 'filament-delete', show: runSteps(openRecord('filament', 'Jet Black'), askToDelete) },
+  { name: 'filament-delete', show: chainSteps(openRecord('filament', 'Jet Black'), askToDelete) },
   {
     name: 'filament-in-use',
-    show: runSteps(openRecord('filament', 'Pineapple'), confirmDelete('filament'), waitForRefusal),
+    show: chainSteps(openRecord('filament', 'Pineapple'), confirmDelete('filament'), waitForRefusal),
   },
   {
     name: 'filament-in-use-spools',
-    show: runSteps(openRecord('filament', 'Pineapple'), confirmDelete('filament'), (app) =>
+    show: chainSteps(openRecord('filament', 'Pineapple'), confirmDelete('filament'), (app) =>
       app.tap(app.t('spoolList.showResults', { count: 2 })),
     ),
   },
   {
     name: 'vendor-in-use',
-    show: runSteps(openRecord('vendor', 'Prusament'), confirmDelete('vendor'), waitForRefusal),
+    show: chainSteps(openRecord('vendor', 'Prusament'), confirmDelete('vendor'), waitForRefusal),
   },
   {
     name: 'location-in-use',
-    show: runSteps(openRecord('location', 'Drawer'), confirmDelete('location'), waitForRefusal),
+    show: chainSteps(openRecord('location', 'Drawer'), confirmDelete('location'), waitForRefusal),
   },
   {
     name: 'location-target',
-    show: runSteps(openRecord('location', 'Drawer'), confirmDelete('location'), (app) =>
+    show: chainSteps(openRecord('location', 'Drawer'), confirmDelete('location'), (app) =>
       app.tap(app.t('catalog.move.submit', { count: 4 })),
     ),
   },
   {
     name: 'location-name-too-long',
-    show: runSteps(openList('location'), saveName('add', 'Shelf '.repeat(12))),
+    show: chainSteps(openList('location'), saveName('add', 'Shelf '.repeat(12))),
   },
   {
     name: 'location-spools-required',
     scenario: { behavior: 'filaman' },
-    show: runSteps(openList('location'), saveName('add', 'Garage'), (app) =>
+    show: chainSteps(openList('location'), saveName('add', 'Garage'), (app) =>
       app.tap(/#7,/, 'checkbox'),
     ),
   },
   {
     name: 'location-merge',
-    show: runSteps(openRecord('location', 'Drawer'), saveName('rename', 'Shelf A'), (app) =>
+    show: chainSteps(openRecord('location', 'Drawer'), saveName('rename', 'Shelf A'), (app) =>
       app.waitForText(app.t('catalog.location.mergeTitle')),
     ),
   },
   {
     name: 'location-kept',
     scenario: { behavior: 'filaman' },
-    show: runSteps(openRecord('location', 'Drawer'), saveName('rename', 'Dry box'), async (app) => {
+    show: chainSteps(openRecord('location', 'Drawer'), saveName('rename', 'Dry box'), async (app) => {
       await app.tap(app.t('catalog.location.merge'));
       await app.waitForText(app.t('catalog.location.movedButKept'));
     }),
   },
   {
     name: 'vendor-missing',
-    show: runSteps(openRecord('vendor', 'Sunlu'), async (app) => {
+    show: chainSteps(openRecord('vendor', 'Sunlu'), async (app) => {
       app.server.loadInventory(EMPTY_SNAPSHOT);
       await app.page.evaluate(() => spoolsightFakes.device.emitNetworkChange());
       await app.waitForText(app.t('catalog.vendor.missing'));
@@ -121,11 +110,11 @@ export const scenes: Scene[] = [
   { name: 'loading', scenario: { prepareServer: stallRequests }, show: openList('filament') },
   {
     name: 'no-results',
-    show: runSteps(openList('vendor'), (app) =>
+    show: chainSteps(openList('vendor'), (app) =>
       app.typeInto(app.t('catalog.vendor.search'), 'xyz'),
     ),
   },
-  { name: 'offline', show: runSteps(openList('location'), (app) => app.goOffline()) },
+  { name: 'offline', show: chainSteps(openList('location'), (app) => app.goOffline()) },
   { name: 'large-vendors', scenario: large, show: openList('vendor') },
   { name: 'large-vendor', scenario: large, show: openRecord('vendor', 'Prusament') },
   { name: 'long-filaments', scenario: longNames, show: openList('filament') },

@@ -71,6 +71,14 @@ export const scenes: Scene[] = [
   { name: 'duplicate', show: showSheet(12, 'spoolDetail.duplicate.action') },
   { name: 'delete', show: showSheet(12, 'spoolDetail.delete.action') },
   { name: 'empty', show: (app) => app.openSpool(18) },
+  {
+    name: 'archived',
+    async show(app) {
+      await app.openSpool(18);
+      await app.tap(app.t('spoolDetail.archive.action'));
+      await app.waitForText(app.t('spoolDetail.archivedNotice'));
+    },
+  },
   { name: 'unknown-weight', show: (app) => app.openSpool(24) },
   {
     name: 'free-long-names',

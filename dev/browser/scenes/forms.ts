@@ -1,5 +1,6 @@
+import { generateInventory } from '../../server/generateInventory';
 import type { PreviewApp } from '../previewApp';
-import type { Scene } from '../scene';
+import { chainSteps, stallSecondPage, type Scene } from '../scene';
 import { EMPTY_SNAPSHOT, LONG_NAME_SNAPSHOT } from '../sceneInventories';
 
 const SCROLL_ANIMATION_MS = 800;
@@ -12,7 +13,7 @@ const openSpoolForm = (app: PreviewApp) => app.tap(app.t('common.addSpool'));
 async function fillSpoolForm(app: PreviewApp): Promise<void> {
   await openSpoolForm(app);
   await openPicker(app);
-  await app.typeInto(app.t('forms.spool.searchFilaments'), 'sunset');
+  await app.typeInto(app.t('catalog.filament.search'), 'sunset');
   await app.tap(/^Sunset Fade/, 'radio');
 }
 
@@ -53,13 +54,6 @@ async function openVendorPicker(app: PreviewApp): Promise<void> {
   await openFilamentForm(app);
   await tapPrefix(app, `${app.t('records.field.vendorId')}, `);
 }
-
-/** Runs `steps` in order. */
-const chainSteps =
-  (...steps: Scene['show'][]): Scene['show'] =>
-  async (app) => {
-    for (const step of steps) await step(app);
-  };
 
 export const scenes: Scene[] = [
   { name: 'spool-new', show: openSpoolForm },
@@ -109,6 +103,27 @@ export const scenes: Scene[] = [
     name: 'spool-no-filaments',
     scenario: { inventory: EMPTY_SNAPSHOT },
     show: chainSteps(openSpoolForm, openPicker),
+  },
+  {
+    name: 'spool-discard',
+    show: chainSteps(fillSpoolForm, (app) => app.tap(/back|zurück/i, 'link')),
+  },
+  {
+    name: 'spool-loading',
+    scenario: { inventory: generateInventory(1200), prepareServer: stallSecondPage },
+    show: chainSteps((app) => app.openTab('Spools'), openSpoolForm),
+  },
+  {
+    name: 'spool-missing',
+    scenario: { isPro: false },
+    // The Paywall holds the edit back while the spool is deleted on the server.
+    show: chainSteps(editSpool, async (app) => {
+      app.server.request('DELETE', '/spool/12');
+      await app.page.evaluate(() => spoolsightFakes.device.emitNetworkChange());
+      await app.page.getByText(app.t('errors.spoolNotFound')).waitFor({ state: 'attached' });
+      await app.tap(app.t('paywall.continue'));
+      await app.waitForText(app.t('errors.title.notFound'));
+    }),
   },
   { name: 'filament-new', show: openFilamentForm },
   {

@@ -19,7 +19,7 @@ const getUnlinkButton = (app: PreviewApp) =>
 export const scenes: Scene[] = [
   { name: 'preview', show: (app) => openWriteTag(app, 13) },
   { name: 'preview-gradient', show: (app) => openWriteTag(app, 7) },
-  { name: 'missing-colour', show: pressWrite(18) },
+  { name: 'missing-color', show: pressWrite(18) },
   {
     name: 'unknown-material',
     scenario: {

@@ -53,7 +53,7 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'unrecognised-with-torch',
+    name: 'unrecognized-with-torch',
     async show(app) {
       await scanCode('hello')(app);
       await app.tap(app.t('scan.turnTorchOn'));

@@ -1,15 +1,9 @@
 import { generateInventory } from '../../server/generateInventory';
 import type { FakeServer } from '../../server/fakeServer';
 import type { PreviewApp } from '../previewApp';
-import type { Scene } from '../scene';
+import { stallRequests, stallSecondPage, type Scene } from '../scene';
 import { EMPTY_SNAPSHOT, LONG_NAME_SNAPSHOT } from '../sceneInventories';
 
-const stallRequests = (server: FakeServer): void =>
-  server.injectFault({ count: Infinity }, { kind: 'stall', afterApplying: false });
-const stallSecondPage = (server: FakeServer): void => {
-  server.injectFault({ path: /^\/spool$/ }, { kind: 'delay', milliseconds: 0 });
-  server.injectFault({ path: /^\/spool$/ }, { kind: 'stall', afterApplying: false });
-};
 const refuseToken = (server: FakeServer): void =>
   server.injectFault({ count: Infinity }, { kind: 'respond', status: 401, body: '' });
 
@@ -75,6 +69,15 @@ export const scenes: Scene[] = [
     name: 'dashboard-error',
     scenario: { prepareServer: refuseToken },
     show: ({ waitForText, t }) => waitForText(t('errors.title.unauthorized')),
+  },
+  {
+    name: 'dashboard-error-with-cache',
+    async show(app) {
+      await waitForStock(app);
+      refuseToken(app.server);
+      await app.page.evaluate(() => spoolsightFakes.device.emitNetworkChange());
+      await app.waitForText(app.t('errors.title.unauthorized'));
+    },
   },
   {
     name: 'list-first-sync',

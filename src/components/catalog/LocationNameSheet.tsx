@@ -30,7 +30,7 @@ export function LocationNameSheet({
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const messages: Record<NameRejection, string> = {
-    empty: t('catalog.location.nameEmpty'),
+    empty: t('forms.errors.name'),
     tooLong: t('errors.tooLong', { limit: MAX_NAME_LENGTH }),
     exists: t('catalog.location.nameExists'),
   };

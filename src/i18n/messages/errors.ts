@@ -65,12 +65,12 @@ export const errors = defineMessages({
       cleartextBlocked: 'Unverschlüsselte Verbindung nicht erlaubt',
       unauthorized: 'Zugriff verweigert – Token prüfen',
       notFound: 'Dieser Eintrag existiert nicht mehr',
-      refused: 'Der Server hat das abgelehnt',
+      refused: 'Vom Server abgelehnt',
       validation: 'Der Server hat einen Wert abgelehnt',
       conflict: 'Schon einem anderen Eintrag zugeordnet',
       server: 'Der Server meldet einen Fehler',
       invalidResponse: 'Unerwartete Antwort vom Server',
-      unsupported: 'Das kann dein Server nicht',
+      unsupported: 'Dein Server unterstützt das nicht',
       tooManySpools: 'Zu viele Spulen',
       unexpected: 'Etwas ist schiefgelaufen',
     },
@@ -91,7 +91,7 @@ export const errors = defineMessages({
       unsupported: 'Es wurde nichts geändert.',
       tooManySpools:
         'Spoolsight verwaltet bis zu {{limit, number}} Spulen, archivierte eingeschlossen.',
-      unexpected: 'Bitte versuche es noch einmal.',
+      unexpected: 'Bitte versuche es erneut.',
     },
     recovery: {
       title: 'Etwas ist schiefgelaufen',
@@ -101,12 +101,12 @@ export const errors = defineMessages({
     },
     spoolNotFound: 'Spule existiert nicht mehr',
     offline: 'Du bist offline',
-    offlineDetail: 'Änderungen brauchen eine Verbindung zum Server.',
+    offlineDetail: 'Für Änderungen brauchst du eine Verbindung zum Server.',
     storage: 'Speichern auf dem Handy fehlgeschlagen',
     storageDetail:
       'Vielleicht ist der Speicher voll. Die Daten auf deinem Server sind nicht betroffen.',
     notStored: 'Nicht alles wurde gespeichert',
-    notStoredDetail: 'Dein Server hat nicht übernommen: {{fields}}',
+    notStoredDetail: 'Vom Server nicht übernommen: {{fields}}',
     number: {
       empty: 'Gib eine Zahl ein.',
       invalid: 'Das ist keine Zahl. Verwende Ziffern, etwa 12,5.',

@@ -78,7 +78,7 @@ export const nfc = defineMessages({
       missingFromServerTags: {
         title: 'Printers may not find this tag',
         detail:
-          'Spoolsight will, but your server did not add it to the spool’s tags. Unlink another tag first.',
+          'Spoolsight finds it, but your server did not add it to the spool’s tags. Unlink another tag first.',
       },
       notStored: {
         title: 'The tag isn’t linked',
@@ -110,7 +110,7 @@ export const nfc = defineMessages({
       },
       linking: {
         title: 'Tag written',
-        message: 'You can put the tag down. Linking it to spool #{{id}} …',
+        message: 'You can put the tag down. Linking it to spool #{{id}}…',
       },
       unlinked: {
         title: 'Tag written, but not linked',
@@ -149,7 +149,7 @@ export const nfc = defineMessages({
     },
     disabled: {
       title: 'NFC ist ausgeschaltet',
-      message: 'Schalte NFC in den Einstellungen deines Handys ein und versuche es noch einmal.',
+      message: 'Schalte NFC in den Einstellungen deines Handys ein und versuche es erneut.',
       openSettings: 'NFC-Einstellungen öffnen',
     },
     error: {
@@ -157,14 +157,14 @@ export const nfc = defineMessages({
         title: 'Dieses Handy hat kein NFC',
         detail: 'Verwende ein QR-Etikett oder die Spulen-ID.',
       },
-      busy: { title: 'NFC ist gerade belegt', detail: 'Warte kurz und versuche es noch einmal.' },
+      busy: { title: 'NFC ist gerade belegt', detail: 'Warte kurz und versuche es erneut.' },
       timeout: {
         title: 'Kein Tag gefunden',
-        detail: 'Versuche es noch einmal und bewege dein Handy langsam über den Tag.',
+        detail: 'Versuche es erneut und bewege dein Handy langsam über den Tag.',
       },
       tagLost: {
         title: 'Der Tag wurde zu früh entfernt',
-        detail: 'Versuche es noch einmal und halte dein Handy bis zum Schluss ruhig.',
+        detail: 'Versuche es erneut und halte dein Handy bis zum Schluss ruhig.',
       },
       incompatibleTag: {
         title: 'Dieser Tag lässt sich nicht beschreiben',
@@ -183,7 +183,7 @@ export const nfc = defineMessages({
         detail:
           'Die Kontrolle ergab einen anderen Inhalt. Beschreibe ihn erneut oder nimm einen anderen.',
       },
-      failed: { title: 'NFC hat nicht funktioniert', detail: 'Bitte versuche es noch einmal.' },
+      failed: { title: 'NFC hat nicht funktioniert', detail: 'Bitte versuche es erneut.' },
     },
     link: {
       action: 'Tag verknüpfen',
@@ -205,7 +205,7 @@ export const nfc = defineMessages({
         action: 'Chargennummer behalten',
       },
       missingFromServerTags: {
-        title: 'Drucker finden diesen Tag eventuell nicht',
+        title: 'Drucker finden diesen Tag vielleicht nicht',
         detail:
           'Spoolsight erkennt ihn, aber dein Server hat ihn nicht zu den Tags der Spule hinzugefügt. Trenne zuerst einen anderen Tag.',
       },
@@ -224,7 +224,7 @@ export const nfc = defineMessages({
       missingTitle: 'Für den Tag nötig',
       missingHelp: 'Das kommt nur auf den Tag. Das Filament bleibt unverändert.',
       colorPlaceholder: 'Hex-Code, etwa C8102E',
-      unknownMaterial: 'Drucker kennen dieses Material eventuell nicht',
+      unknownMaterial: 'Drucker kennen dieses Material vielleicht nicht',
       unknownMaterialDetail:
         'Du kannst es so schreiben oder ein Basismaterial wie PLA oder PETG eingeben.',
       payload: 'OpenSpool-Daten',

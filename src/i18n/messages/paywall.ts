@@ -42,7 +42,7 @@ export const paywall = defineMessages({
         title: 'Nothing to restore',
         detail: 'This store account has no active subscription.',
       },
-      cancelled: { title: 'Purchase cancelled', detail: 'Nothing has changed.' },
+      cancelled: { title: 'Purchase cancelled', detail: 'Nothing was changed.' },
       failed: {
         title: 'The store reported a problem',
         detail: 'Your subscription is unchanged. Please try again.',
@@ -57,7 +57,7 @@ export const paywall = defineMessages({
     productName: 'Spoolsight Pro',
     title: 'Bestand am Drucker pflegen',
     abilities: {
-      usage: { title: 'Verbrauch buchen und wiegen', detail: 'Zweimal tippen genügt' },
+      usage: { title: 'Verbrauch erfassen und wiegen', detail: 'Zweimal tippen genügt' },
       editing: {
         title: 'Alles anlegen und bearbeiten',
         detail: 'Spulen, Filamente, Hersteller, Lagerorte',
@@ -77,7 +77,7 @@ export const paywall = defineMessages({
     alwaysFree: 'Ansehen und Scannen bleiben kostenlos.',
     progress: { purchase: 'Warten auf den Store …', restore: 'Käufe werden gesucht …' },
     slow: 'Der Store braucht etwas länger',
-    slowDetail: 'Du kannst hier schließen. Wir melden uns, sobald er antwortet.',
+    slowDetail: 'Du kannst diese Ansicht schließen. Wir melden uns, sobald er antwortet.',
     alreadyPro: 'Du hast Spoolsight Pro',
     expired: 'Dein Abo ist abgelaufen',
     unavailable: 'In dieser Version der App lässt sich Pro nicht kaufen.',
@@ -97,7 +97,7 @@ export const paywall = defineMessages({
       cancelled: { title: 'Kauf abgebrochen', detail: 'Es wurde nichts geändert.' },
       failed: {
         title: 'Der Store meldet einen Fehler',
-        detail: 'Dein Abo ist unverändert. Bitte versuche es noch einmal.',
+        detail: 'Dein Abo ist unverändert. Bitte versuche es erneut.',
       },
       unavailable: {
         title: 'Store nicht verfügbar',

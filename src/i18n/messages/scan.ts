@@ -4,7 +4,7 @@ export const scan = defineMessages({
   en: {
     overline: 'QR label or NFC tag',
     hint: 'Point at a spool’s label',
-    lookingUp: 'Checking your server …',
+    lookingUp: 'Checking your server…',
     turnTorchOn: 'Turn torch on',
     turnTorchOff: 'Turn torch off',
     readNfc: 'Read NFC',
@@ -31,7 +31,7 @@ export const scan = defineMessages({
       failed: {
         title: 'The camera didn’t start',
         message: 'Another app may be using it. Try again, or enter the spool’s ID.',
-        action: 'Try again',
+        action: 'Retry',
       },
     },
     manual: {
@@ -111,7 +111,7 @@ export const scan = defineMessages({
         title: 'Die Kamera startet nicht',
         message:
           'Vielleicht nutzt sie gerade eine andere App. Du kannst auch die ID der Spule eingeben.',
-        action: 'Erneut versuchen',
+        action: 'Wiederholen',
       },
     },
     manual: {
@@ -156,7 +156,7 @@ export const scan = defineMessages({
     candidates: {
       title: 'Welche Spule ist es?',
       message: 'Mit diesem Tag ist noch keine Spule verknüpft.',
-      search: 'Alle Spulen durchsuchen',
+      search: 'In allen Spulen suchen',
       nearestColor: 'Ähnlichste Farbe',
       suggested: 'laut Tag',
       showAll: 'Alle Spulen anzeigen',

@@ -25,7 +25,6 @@ export const settings = defineMessages({
     threshold: {
       title: 'Stock warning',
       label: 'Almost empty at or below',
-      negative: 'Enter 0 or more.',
       affected_zero: 'No spool counts as almost empty.',
       affected_one: '{{count, number}} spool counts as almost empty.',
       affected_other: '{{count, number}} spools count as almost empty.',
@@ -50,7 +49,7 @@ export const settings = defineMessages({
       api: 'API',
       version: 'Serverversion',
       lastCheck: 'Zuletzt geprüft',
-      connectDetail: 'Nutze dein eigenes Spoolman oder FilaMan',
+      connectDetail: 'Mit deinem Spoolman oder FilaMan',
       retest: 'Verbindung testen',
       moved: 'Die API des Servers hat sich geändert',
       movedDetail: 'Öffne „Server bearbeiten“ und speichere ihn erneut.',
@@ -67,7 +66,6 @@ export const settings = defineMessages({
     threshold: {
       title: 'Bestandswarnung',
       label: 'Fast leer bei höchstens',
-      negative: 'Gib 0 oder mehr ein.',
       affected_zero: 'Keine Spule gilt als fast leer.',
       affected_one: '{{count, number}} Spule gilt als fast leer.',
       affected_other: '{{count, number}} Spulen gelten als fast leer.',

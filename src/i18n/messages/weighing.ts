@@ -80,9 +80,9 @@ export const weighing = defineMessages({
     initialRequired: 'Gib ein Anfangsgewicht über 0 ein.',
     unconfirmed: 'Unklar, ob das erfasst wurde',
     unconfirmedWithWeight:
-      'Aktuelles Restgewicht: {{weight}}. Speicherst du erneut, prüft Spoolsight zuerst nach.',
+      'Aktuelles Restgewicht: {{weight}}. Speicherst du erneut, prüft Spoolsight vorher.',
     unconfirmedWithoutWeight:
-      'Letzter bekannter Stand: {{weight}}. Speicherst du erneut, prüft Spoolsight zuerst nach.',
+      'Letzter bekannter Stand: {{weight}}. Speicherst du erneut, prüft Spoolsight vorher.',
     outdated: 'Die Spule wurde gerade auf dem Server geändert',
     outdatedDetail: 'Es wurde nichts gespeichert. Prüfe das neue Ergebnis und speichere erneut.',
     notStored: 'Der Server hat das Gewicht nicht übernommen',
@@ -141,7 +141,7 @@ export const weighing = defineMessages({
       markedEmpty: 'Als leer markiert',
       undoLabel: 'Rückgängig: {{entry}}',
       undone: 'Rückgängig gemacht',
-      changedSince: 'Rückgängig nicht möglich',
+      changedSince: 'Nicht mehr rückgängig zu machen',
       changedSinceDetail: 'Die Spule wurde inzwischen auf dem Server geändert.',
     },
   },

@@ -26,10 +26,10 @@ export function FilamentSummaryCard({ filament, spools }: FilamentSummaryCardPro
   const { usedWeightG, lastUsedAt } = sumUsage(spools);
   const stats = [
     { label: t('catalog.length'), value: lengthMm === null ? null : formatLength(lengthMm) },
-    { label: t('catalog.used'), value: formatWeight(usedWeightG) },
+    { label: t('spoolDetail.used'), value: formatWeight(usedWeightG) },
     {
       label: t('records.field.lastUsedAt'),
-      value: lastUsedAt === null ? t('catalog.never') : formatRecency(lastUsedAt),
+      value: lastUsedAt === null ? t('records.neverUsed') : formatRecency(lastUsedAt),
     },
   ];
 

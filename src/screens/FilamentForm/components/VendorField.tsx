@@ -49,7 +49,7 @@ export function VendorField({ createdVendorId, onSelect }: VendorFieldProps): Re
       {isPickerOpen && (
         <RecordPickerSheet
           title={t('records.field.vendorId')}
-          searchLabel={t('forms.filament.searchVendors')}
+          searchLabel={t('catalog.vendor.search')}
           searchPlaceholder={t('records.field.name')}
           emptyMessage={t('forms.filament.noVendors')}
           createLabel={t('forms.vendor.addTitle')}

@@ -25,7 +25,7 @@ export function ThresholdSection(): ReactElement {
   function readThreshold(text: string): NumberReading {
     const reading = readNumber(text, { language, t, unit: 'g' });
     const isNegative = reading.value !== null && reading.value < 0;
-    return isNegative ? { value: null, error: t('settings.threshold.negative') } : reading;
+    return isNegative ? { value: null, error: t('forms.errors.negative') } : reading;
   }
 
   function applyText(text: string): void {

@@ -73,7 +73,7 @@ export function SpoolContent({ entry }: { entry: SpoolEntry }): ReactElement {
   if (!isDemo && (nfcAvailability === 'ready' || nfcAvailability === 'disabled')) {
     tiles.push({
       icon: 'radio-outline',
-      label: t('spoolDetail.writeTag'),
+      label: t('nfc.write.title'),
       text: t('spoolDetail.writeTagShort'),
       ...guardWrite(() => navigation.navigate('WriteTag', { spoolId: spool.id })),
     });

@@ -27,7 +27,7 @@ export function SpoolFieldsCard({
         { label: t('spoolDetail.loadedIn'), value: getPrinterLabel(spool.comment) },
         {
           label: t('records.field.lastUsedAt'),
-          value: lastUsedAt === null ? t('spoolDetail.neverUsed') : formatRecency(lastUsedAt),
+          value: lastUsedAt === null ? t('records.neverUsed') : formatRecency(lastUsedAt),
         },
         {
           label: t('records.field.firstUsedAt'),

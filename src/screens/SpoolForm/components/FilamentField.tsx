@@ -89,8 +89,8 @@ export function FilamentField({ createdFilamentId, onSelect }: FilamentFieldProp
       {isPickerOpen && (
         <RecordPickerSheet
           title={t('forms.spool.chooseFilament')}
-          searchLabel={t('forms.spool.searchFilaments')}
-          searchPlaceholder={t('forms.spool.searchPlaceholder')}
+          searchLabel={t('catalog.filament.search')}
+          searchPlaceholder={t('catalog.filament.searchPlaceholder')}
           emptyMessage={t('forms.spool.noFilaments')}
           createLabel={t('forms.filament.addTitle')}
           searchItems={(query) => searchFilaments(sortedEntries, query)}

@@ -59,7 +59,7 @@ export function SpoolForm({
         {!stored && <QuantityField quantity={quantity} />}
       </Card>
       <WeightCard context={context} />
-      <Card title={t('forms.spool.details')}>
+      <Card title={t('catalog.details')}>
         <FieldColumns>
           <PriceInput />
           <FormTextInput name="lotNr" />

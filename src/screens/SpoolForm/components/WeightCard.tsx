@@ -68,7 +68,7 @@ export function WeightCard({ context }: { context: FormContext<Spool> }): ReactE
         />
         <View style={styles.texts}>
           <AppText preset="overline" color="textMuted">
-            {t('forms.spool.remainingAfterSaving')}
+            {t('weighing.remainingAfter')}
           </AppText>
           {remainingWeightG === null ? (
             <AppText preset="figure" color="textMuted">
