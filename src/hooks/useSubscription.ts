@@ -35,8 +35,7 @@ export interface Subscription {
   restore(): Promise<TransactionOutcome | null>;
 }
 
-/** `failureClearance` is the `bottomClearance` of the toasts after which the user may try again. */
-export function useSubscription(failureClearance?: number): Subscription {
+export function useSubscription(): Subscription {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const showToast = useToast();
@@ -62,7 +61,6 @@ export function useSubscription(failureClearance?: number): Subscription {
       kind: TOAST_KINDS[outcome],
       title: t(`paywall.outcomes.${outcome}.title`),
       detail: t(`paywall.outcomes.${outcome}.detail`),
-      bottomClearance: outcome === outcomes.active ? undefined : failureClearance,
     });
     return outcome;
   }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../components/controls/AppText';
 import { Icon } from '../components/controls/Icon';
 import { Touchable } from '../components/controls/Touchable';
+import { useBottomBarLayout } from '../hooks/useBottomBarLayout';
 import { radii, spacing } from '../theme/metrics';
 import { createStylesHook } from '../theme/themeContext';
 import { fonts } from '../theme/typography';
@@ -13,9 +14,14 @@ import { TABS } from './tabs';
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const handleLayout = useBottomBarLayout();
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      onLayout={handleLayout}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {TABS.map(({ name, icon, activeIcon }, index) => {
         const isSelected = index === state.index;
         const label = t(`common.tabs.${name}`);

@@ -10,12 +10,12 @@ export interface ToastMessage {
   title: string;
   detail?: string;
   action?: ToastAction;
-  /** Points between the toast and the safe area. The default clears a tab bar or a form's footer. */
-  bottomClearance?: number;
 }
 
 export interface OverlayState {
   toast: ToastMessage | null;
+  /** The tab bar or footer of the focused screen, which toasts stay above. */
+  bottomBar: { height: number } | null;
   openSheetCount: number;
   /** The write that opened the Paywall. It continues once the user has Pro. */
   pendingWrite: (() => void) | null;
@@ -24,5 +24,10 @@ export interface OverlayState {
 export type OverlayStore = StoreApi<OverlayState>;
 
 export function createOverlayStore(): OverlayStore {
-  return createStore<OverlayState>(() => ({ toast: null, openSheetCount: 0, pendingWrite: null }));
+  return createStore<OverlayState>(() => ({
+    toast: null,
+    bottomBar: null,
+    openSheetCount: 0,
+    pendingWrite: null,
+  }));
 }

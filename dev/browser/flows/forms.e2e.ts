@@ -54,7 +54,7 @@ testFlow(
     await app.tap(/^Amber Glass/);
     await app.tap('Edit');
     await app.tap(/^Edit colour 1/);
-    await app.tap('Picker', 'radio');
+    await app.tap('Spectrum', 'radio');
     await app.page
       .getByLabel(/^Saturation and brightness/)
       .first()

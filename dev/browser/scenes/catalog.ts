@@ -51,7 +51,11 @@ export const scenes: Scene[] = [
   { name: 'filament-delete', show: chainSteps(openRecord('filament', 'Jet Black'), askToDelete) },
   {
     name: 'filament-in-use',
-    show: chainSteps(openRecord('filament', 'Pineapple'), confirmDelete('filament'), waitForRefusal),
+    show: chainSteps(
+      openRecord('filament', 'Pineapple'),
+      confirmDelete('filament'),
+      waitForRefusal,
+    ),
   },
   {
     name: 'filament-in-use-spools',
@@ -93,10 +97,14 @@ export const scenes: Scene[] = [
   {
     name: 'location-kept',
     scenario: { behavior: 'filaman' },
-    show: chainSteps(openRecord('location', 'Drawer'), saveName('rename', 'Dry box'), async (app) => {
-      await app.tap(app.t('catalog.location.merge'));
-      await app.waitForText(app.t('catalog.location.movedButKept'));
-    }),
+    show: chainSteps(
+      openRecord('location', 'Drawer'),
+      saveName('rename', 'Dry box'),
+      async (app) => {
+        await app.tap(app.t('catalog.location.merge'));
+        await app.waitForText(app.t('catalog.location.movedButKept'));
+      },
+    ),
   },
   {
     name: 'vendor-missing',

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
@@ -7,23 +7,42 @@ import { Button } from '../controls/Button';
 import { TextField } from '../forms/TextField';
 import { BottomSheet, type BottomSheetProps } from '../overlays/BottomSheet';
 
-export type NameRejection = LocationNameError | 'exists';
+type NameRejection = LocationNameError | 'exists';
+
+interface NameDraft {
+  text: string;
+  rejection: NameRejection | null;
+  /** Also clears the rejection. */
+  setText(text: string): void;
+  setRejection(rejection: NameRejection): void;
+}
+
+/** Held by the sheet's parent, so that the typed name outlasts a confirmation step. */
+export function useNameDraft(initialText: string): NameDraft {
+  const [text, setText] = useState(initialText);
+  const [rejection, setRejection] = useState<NameRejection | null>(null);
+  return {
+    text,
+    rejection,
+    setRejection,
+    setText(newText) {
+      setText(newText);
+      setRejection(null);
+    },
+  };
+}
 
 interface LocationNameSheetProps extends Pick<
   BottomSheetProps,
   'title' | 'subtitle' | 'isBusy' | 'onClose'
 > {
-  text: string;
-  rejection: NameRejection | null;
-  onChangeText(text: string): void;
-  /** `name` is `text` with each run of whitespace reduced to one space. */
+  draft: NameDraft;
+  /** `name` is the draft's text with each run of whitespace reduced to one space. */
   onSubmit(name: string): void;
 }
 
 export function LocationNameSheet({
-  text,
-  rejection,
-  onChangeText,
+  draft: { text, rejection, setText },
   onSubmit,
   ...sheet
 }: LocationNameSheetProps): ReactElement {
@@ -48,7 +67,7 @@ export function LocationNameSheet({
         placeholder={t('catalog.location.namePlaceholder')}
         value={text}
         error={rejection && messages[rejection]}
-        onChangeText={onChangeText}
+        onChangeText={setText}
         autoCorrect={false}
         returnKeyType="done"
         submitBehavior="submit"

@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CatalogKind } from '../../domain/catalogLists';
 import { useInventoryState } from '../../hooks/appContext';
-import { Button } from '../controls/Button';
 import { FirstSyncState } from '../inventory/FirstSyncState';
-import { EmptyState } from '../layout/EmptyState';
+import { MissingState } from '../layout/MissingState';
 import { ScrollContent } from '../layout/ScrollContent';
 import { SkeletonRows } from '../layout/Skeleton';
 import { StackHeader } from '../layout/StackHeader';
@@ -14,7 +12,6 @@ import { StackHeader } from '../layout/StackHeader';
 /** The screen of a record that the store lacks: it is gone, or the first sync has not ended. */
 export function MissingRecord({ kind }: { kind: CatalogKind }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isComplete = useInventoryState((state) => state.syncedAt !== null);
 
@@ -22,12 +19,10 @@ export function MissingRecord({ kind }: { kind: CatalogKind }): ReactElement {
     <ScrollContent bottomInset={insets.bottom}>
       <StackHeader title={t(`catalog.${kind}.title`)} />
       {isComplete ? (
-        <EmptyState
+        <MissingState
           title={t(`catalog.${kind}.missing`)}
           message={t(`catalog.${kind}.missingMessage`)}
-        >
-          <Button variant="secondary" label={t('common.back')} onPress={navigation.goBack} />
-        </EmptyState>
+        />
       ) : (
         <FirstSyncState skeleton={<SkeletonRows rowCount={5} />} />
       )}

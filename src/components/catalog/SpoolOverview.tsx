@@ -9,15 +9,10 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SpoolEntry } from '../../domain/entries';
-import {
-  ARCHIVE_SCOPES,
-  EMPTY_SPOOL_FILTER,
-  filterSpools,
-  type ArchiveScope,
-} from '../../domain/spoolFilter';
+import { EMPTY_SPOOL_FILTER, filterSpools, type ArchiveScope } from '../../domain/spoolFilter';
 import { useSetting } from '../../hooks/appContext';
 import { useOpenSpool } from '../../hooks/useOpenSpool';
-import { SegmentedControl } from '../controls/SegmentedControl';
+import { ArchiveScopeControl } from '../inventory/ArchiveScopeControl';
 import { SpoolRow } from '../inventory/SpoolRow';
 import { RecordOverview, type OverviewHandle } from './RecordOverview';
 
@@ -67,17 +62,7 @@ export function SpoolOverview({
       ref={overviewRef}
       listTitle={t('common.tabs.Spools')}
       listFilter={
-        hasArchivedSpools && (
-          <SegmentedControl<ArchiveScope>
-            label={t('spoolList.archiveScope.title')}
-            segments={ARCHIVE_SCOPES.map((value) => ({
-              value,
-              label: t(`spoolList.archiveScope.${value}`),
-            }))}
-            value={archiveScope}
-            onChange={setChosenScope}
-          />
-        )
+        hasArchivedSpools && <ArchiveScopeControl value={archiveScope} onChange={setChosenScope} />
       }
       items={items}
       getKey={(entry) => entry.spool.id}

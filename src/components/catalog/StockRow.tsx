@@ -7,7 +7,7 @@ import { AppText } from '../controls/AppText';
 import { RecordRow } from '../inventory/RecordRow';
 import { WeightFigure } from '../inventory/WeightFigure';
 
-interface StockRowProps extends Omit<ComponentProps<typeof RecordRow>, 'label' | 'trailing'> {
+interface StockRowProps extends Omit<ComponentProps<typeof RecordRow>, 'label' | 'figures'> {
   /** What screen readers say between the title and the stock. */
   spokenDetails: (string | null | false)[];
   stock: CatalogStock;
@@ -31,7 +31,7 @@ export function StockRow({ spokenDetails, stock, ...row }: StockRowProps): React
       label={[row.title, ...spokenDetails, count, hasSpools && spokenWeight]
         .filter(Boolean)
         .join(', ')}
-      trailing={
+      figures={
         <View style={styles.stock}>
           {hasSpools &&
             (weight === null ? (
@@ -50,4 +50,4 @@ export function StockRow({ spokenDetails, stock, ...row }: StockRowProps): React
   );
 }
 
-const styles = StyleSheet.create({ stock: { maxWidth: '40%', alignItems: 'flex-end' } });
+const styles = StyleSheet.create({ stock: { alignItems: 'flex-end' } });

@@ -16,12 +16,15 @@ export interface ActionTile extends PressProps {
 
 /** Below this width per tile, in points at the default font size, tiles form two columns. */
 const MIN_TILE_WIDTH = 88;
+/** Fits the longest word of a label. If two tiles of this width do not fit, each takes a row. */
+const MIN_LABEL_WIDTH = 80;
 
 /** A row of actions, the first in the accent colour. */
 export function ActionTiles({ tiles }: { tiles: ActionTile[] }): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const hasTwoColumns = width / fontScale < tiles.length * MIN_TILE_WIDTH;
+  const halfWidth = { flexBasis: '45%', minWidth: MIN_LABEL_WIDTH * fontScale } as const;
 
   return (
     <View style={[styles.row, hasTwoColumns && styles.wrapped]}>
@@ -33,7 +36,7 @@ export function ActionTiles({ tiles }: { tiles: ActionTile[] }): ReactElement {
           <Touchable
             key={press.label}
             {...press}
-            style={[styles.tile, isPrimary && styles.primary, hasTwoColumns && styles.halfWidth]}
+            style={[styles.tile, isPrimary && styles.primary, hasTwoColumns && halfWidth]}
           >
             <Icon name={icon} size={22} color={color} />
             <AppText preset="label" color={color} style={styles.text}>
@@ -65,6 +68,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.card,
   },
   primary: { backgroundColor: colors.accent, borderColor: colors.accent },
-  halfWidth: { flexBasis: '45%' },
   text: { textAlign: 'center' },
 }));

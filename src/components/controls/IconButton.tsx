@@ -11,6 +11,7 @@ const ICON_COLORS = {
   primary: 'onAccent',
   outlined: 'text',
   plain: 'textMuted',
+  accent: 'accentText',
 } satisfies Record<string, ColorRole>;
 
 interface IconButtonProps extends PressProps {
@@ -46,4 +47,5 @@ const useStyles = createStylesHook((colors) => ({
   primary: { backgroundColor: colors.accent },
   outlined: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
   plain: {},
+  accent: {},
 }));

@@ -39,6 +39,8 @@ interface WindingProps {
 
 function Winding({ color, fraction, opacity }: WindingProps): ReactElement {
   const colors = useColors();
+  // Grooves would clash with the hatch of a filament without a colour.
+  const grooveRadii = color.hexes.length > 0 ? GROOVE_RADII : [];
   // An empty winding shrinks a little further, so that no fringe shows around the hub.
   const scale = (fraction > 0 ? getWindingRadius(fraction) : HUB_RADIUS - 1) / DISC_RADIUS;
   // withTiming skips the animation when the system asks for reduced motion.
@@ -49,7 +51,7 @@ function Winding({ color, fraction, opacity }: WindingProps): ReactElement {
     <Animated.View style={[StyleSheet.absoluteFill, { opacity }, scaleStyle]}>
       <Layer>
         <ColorDisc color={color} />
-        {GROOVE_RADII.map((radius) => (
+        {grooveRadii.map((radius) => (
           <Circle
             key={radius}
             {...DISC_CENTER}

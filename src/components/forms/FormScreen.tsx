@@ -8,6 +8,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomBarLayout } from '../../hooks/useBottomBarLayout';
 import { CONTROL_HEIGHT, spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/themeContext';
 import { ConfirmSheet } from '../overlays/ConfirmSheet';
@@ -33,6 +34,7 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const handleFooterLayout = useBottomBarLayout();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -50,7 +52,12 @@ export function FormScreen({
         {children}
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <View style={[styles.footer, { paddingBottom: spacing.md + insets.bottom }]}>{footer}</View>
+        <View
+          onLayout={handleFooterLayout}
+          style={[styles.footer, { paddingBottom: spacing.md + insets.bottom }]}
+        >
+          {footer}
+        </View>
       </KeyboardStickyView>
       {blockedAction && (
         <ConfirmSheet

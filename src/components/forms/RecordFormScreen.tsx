@@ -6,7 +6,7 @@ import type { z } from 'zod';
 import type { Inventory } from '../../domain/inventory';
 import { useInventoryState } from '../../hooks/appContext';
 import { FirstSyncState } from '../inventory/FirstSyncState';
-import { EmptyState } from '../layout/EmptyState';
+import { MissingState } from '../layout/MissingState';
 import { ScrollContent } from '../layout/ScrollContent';
 import { SkeletonRows } from '../layout/Skeleton';
 import { StackHeader } from '../layout/StackHeader';
@@ -54,7 +54,10 @@ export function RecordFormScreen<Values extends FieldValues>({
       ) : (
         <ScrollContent>
           {snapshot ? (
-            <EmptyState title={t('errors.title.notFound')} message={t('errors.advice.notFound')} />
+            <MissingState
+              title={t('errors.title.notFound')}
+              message={t('errors.advice.notFound')}
+            />
           ) : (
             <FirstSyncState skeleton={<SkeletonRows rowCount={4} />} />
           )}

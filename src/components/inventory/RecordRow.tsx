@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type Role } from 'react-native';
 import { MIN_ROW_HEIGHT, spacing } from '../../theme/metrics';
+import { useLayoutMode } from '../../theme/useLayoutMode';
 import { AppText } from '../controls/AppText';
 import { Badge } from '../controls/Badge';
 import { Touchable, type PressProps } from '../controls/Touchable';
@@ -13,6 +14,9 @@ interface RecordRowProps extends PressProps {
   subtitle: ReactNode;
   /** A further line under the metadata. */
   footnote?: ReactNode;
+  /** Shown at the end of the row, or under the texts with large text. */
+  figures?: ReactNode;
+  /** A mark at the end of the row. */
   trailing?: ReactNode;
   role?: Role;
   isChecked?: boolean;
@@ -25,28 +29,33 @@ export function RecordRow({
   badge,
   subtitle,
   footnote,
+  figures,
   trailing,
   ...press
 }: RecordRowProps): ReactElement {
+  const { isStacked } = useLayoutMode();
+  const lineCount = isStacked ? 2 : 1;
   return (
     <Touchable {...press} style={styles.row}>
       {leading}
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <AppText preset="rowTitle" numberOfLines={1} style={styles.title}>
+        <View style={[styles.titleLine, isStacked && styles.wrapped]}>
+          <AppText preset="rowTitle" numberOfLines={lineCount} style={styles.title}>
             {title}
           </AppText>
           {badge ? (
-            <View style={styles.badge}>
+            <View style={isStacked ? styles.stackedBadge : styles.badge}>
               <Badge text={badge} />
             </View>
           ) : null}
         </View>
-        <AppText preset="caption" color="textMuted" numberOfLines={1}>
+        <AppText preset="caption" color="textMuted" numberOfLines={lineCount}>
           {subtitle}
         </AppText>
         {footnote}
+        {isStacked && figures}
       </View>
+      {!isStacked && figures}
       {trailing}
     </Touchable>
   );
@@ -65,4 +74,6 @@ const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
   badge: { maxWidth: '45%' },
+  wrapped: { flexWrap: 'wrap', rowGap: spacing.xxs },
+  stackedBadge: { maxWidth: '100%' },
 });

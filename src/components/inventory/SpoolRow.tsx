@@ -143,7 +143,7 @@ export const SpoolRow = memo(function SpoolRow({
           )}
         </>
       }
-      trailing={
+      figures={
         <RemainingLevel
           entry={entry}
           status={status}

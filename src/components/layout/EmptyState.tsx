@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, spacing } from '../../theme/metrics';
-import { createStylesHook } from '../../theme/themeContext';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { spacing } from '../../theme/metrics';
 import { AppText } from '../controls/AppText';
-import { Icon, type IconName } from '../controls/Icon';
+import { type IconName } from '../controls/Icon';
+import { IconCircle } from '../controls/IconCircle';
 import { EmptySpoolGauge } from '../drawings/SpoolGauge';
 
 interface EmptyStateProps {
@@ -23,16 +23,9 @@ export function EmptyState({
   style,
   children,
 }: EmptyStateProps): ReactElement {
-  const styles = useStyles();
   return (
     <View style={[styles.container, style]}>
-      {icon ? (
-        <View style={styles.iconCircle}>
-          <Icon name={icon} size={34} color="textMuted" />
-        </View>
-      ) : (
-        <EmptySpoolGauge size={148} />
-      )}
+      {icon ? <IconCircle name={icon} size={72} /> : <EmptySpoolGauge size={148} />}
       <AppText role="heading" preset="heading" style={[styles.centered, styles.title]}>
         {title}
       </AppText>
@@ -44,7 +37,7 @@ export function EmptyState({
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     alignItems: 'center',
@@ -53,15 +46,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: 48,
   },
-  iconCircle: {
-    width: 80,
-    height: 80,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.surfaceRaised,
-  },
   title: { marginTop: spacing.lg },
   centered: { textAlign: 'center', maxWidth: '100%' },
   actions: { minWidth: 160, maxWidth: '100%', gap: spacing.sm, marginTop: spacing.md },
-}));
+});

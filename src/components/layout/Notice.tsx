@@ -4,10 +4,9 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ColorRole } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/themeContext';
-import { AppText } from '../controls/AppText';
 import { Icon, type IconName } from '../controls/Icon';
-import { TextButton } from '../controls/TextButton';
 import type { PressProps } from '../controls/Touchable';
+import { Message } from './Message';
 
 const TONES = {
   info: { icon: 'information-circle-outline', color: 'textMuted' },
@@ -30,18 +29,13 @@ export function Notice({ tone = 'info', icon, title, detail, action }: NoticePro
   useAnnouncement(tone === 'info' ? null : [title, detail].filter(Boolean).join('. '));
   return (
     <View style={styles.notice}>
-      <View style={styles.message}>
-        <Icon name={icon ?? TONES[tone].icon} size={18} color={TONES[tone].color} />
-        <View style={styles.texts}>
-          <AppText preset="label">{title}</AppText>
-          {detail ? (
-            <AppText preset="caption" color="textSecondary">
-              {detail}
-            </AppText>
-          ) : null}
-        </View>
-      </View>
-      {action && <TextButton {...action} style={styles.action} />}
+      <Message
+        icon={<Icon name={icon ?? TONES[tone].icon} size={18} color={TONES[tone].color} />}
+        titlePreset="label"
+        title={title}
+        detail={detail}
+        action={action}
+      />
     </View>
   );
 }
@@ -49,21 +43,9 @@ export function Notice({ tone = 'info', icon, title, detail, action }: NoticePro
 const useStyles = createStylesHook((colors) => ({
   notice: {
     minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.md,
+    justifyContent: 'center',
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceRaised,
   },
-  message: {
-    flexGrow: 1,
-    flexBasis: 140,
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingVertical: 13,
-  },
-  texts: { flex: 1, gap: spacing.xxs },
-  action: { marginLeft: 'auto' },
 }));

@@ -1,16 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { SpoolDetails } from '../../domain/records';
 import { listLinkedUids } from '../../domain/spoolTags';
 import { useWrite } from '../../hooks/useWrite';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { getSpoolLabel } from '../../i18n/recordLabels';
 import { unlinkSpoolTag } from '../../operations/tagLinks';
-import { CONTROL_HEIGHT, spacing } from '../../theme/metrics';
 import { AppText } from '../controls/AppText';
-import { Icon } from '../controls/Icon';
-import { TextButton } from '../controls/TextButton';
+import { ActionRow } from '../layout/ActionRow';
 import { RowGroup } from '../layout/Card';
 import { ConfirmSheet } from '../overlays/ConfirmSheet';
 
@@ -37,17 +34,19 @@ export function LinkedTagsCard({ details }: { details: SpoolDetails }): ReactEle
       {uids.length > 0 && (
         <RowGroup title={t('nfc.linkedTags')}>
           {uids.map((uid) => (
-            <View key={uid} style={styles.row}>
-              <Icon name="radio-outline" color="textMuted" />
-              <AppText preset="bodyStrong" selectable style={styles.uid}>
+            <ActionRow
+              key={uid}
+              icon="radio-outline"
+              action={{
+                label: t('nfc.unlink.label', { uid }),
+                text: t('nfc.unlink.action'),
+                ...guardWrite(() => setSelectedUid(uid)),
+              }}
+            >
+              <AppText preset="bodyStrong" selectable>
                 {uid}
               </AppText>
-              <TextButton
-                label={t('nfc.unlink.label', { uid })}
-                text={t('nfc.unlink.action')}
-                {...guardWrite(() => setSelectedUid(uid))}
-              />
-            </View>
+            </ActionRow>
           ))}
         </RowGroup>
       )}
@@ -68,14 +67,3 @@ export function LinkedTagsCard({ details }: { details: SpoolDetails }): ReactEle
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: CONTROL_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-  },
-  uid: { flex: 1 },
-});

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { MultiColorDirection } from '../../domain/records';
-import { spacing } from '../../theme/metrics';
 import { AppText } from '../controls/AppText';
 import { SpoolGauge } from '../drawings/SpoolGauge';
 import { Card } from '../layout/Card';
+import { DrawingRow } from '../layout/DrawingRow';
 
 interface TagPreviewCardProps {
   overline: string;
@@ -31,24 +30,16 @@ export function TagPreviewCard({
   const color = { hexes, direction: direction ?? (hexes.length > 1 ? 'coaxial' : null) };
   return (
     <Card>
-      <View style={styles.row}>
-        {leading ?? <SpoolGauge size={80} color={color} fraction={1} />}
-        <View style={styles.texts}>
-          <AppText preset="overline" color="textMuted" numberOfLines={2}>
-            {overline}
-          </AppText>
-          <AppText role="heading" preset="heading" numberOfLines={3}>
-            {title}
-          </AppText>
-          <AppText color="textSecondary">{subtitle}</AppText>
-        </View>
-      </View>
+      <DrawingRow drawing={leading ?? <SpoolGauge size={80} color={color} fraction={1} />}>
+        <AppText preset="overline" color="textMuted" numberOfLines={2}>
+          {overline}
+        </AppText>
+        <AppText role="heading" preset="heading" numberOfLines={3}>
+          {title}
+        </AppText>
+        <AppText color="textSecondary">{subtitle}</AppText>
+      </DrawingRow>
       {children}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  texts: { flex: 1, gap: spacing.xxs },
-});

@@ -7,15 +7,12 @@ import { useStores } from '../../hooks/appContext';
 import type { ToastMessage } from '../../stores/overlayStore';
 import type { ColorRole } from '../../theme/colors';
 import { CONTROL_HEIGHT, radii, spacing } from '../../theme/metrics';
-import { createStylesHook } from '../../theme/themeContext';
-import { AppText } from '../controls/AppText';
+import { ColorSchemeContext, createStylesHook } from '../../theme/themeContext';
 import { Icon, type IconName } from '../controls/Icon';
-import { TextButton } from '../controls/TextButton';
+import { Message } from '../layout/Message';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
-/** Clears the tab bar and the footer of a form. */
-const BOTTOM_CLEARANCE = 88;
 
 const KIND_ICONS: Record<ToastMessage['kind'], { name: IconName; color: ColorRole }> = {
   success: { name: 'checkmark-circle', color: 'success' },
@@ -23,6 +20,7 @@ const KIND_ICONS: Record<ToastMessage['kind'], { name: IconName; color: ColorRol
   info: { name: 'information-circle', color: 'info' },
 };
 
+/** Dark in both colour schemes, so that it stands out from the cards under it. */
 function ToastCard({
   props: toast,
   isVisible,
@@ -32,26 +30,27 @@ function ToastCard({
   const isCurrent = useStore(useStores().overlay, (overlay) => overlay.toast === toast);
   // The library only moves a hidden toast off screen, where screen readers would still reach it.
   if (!isVisible || !isCurrent) return null;
+  const { action } = toast;
   return (
     <View style={styles.toast}>
-      <Icon size={22} {...KIND_ICONS[toast.kind]} />
-      <View style={styles.texts}>
-        <AppText preset="rowTitle">{toast.title}</AppText>
-        {toast.detail ? (
-          <AppText preset="caption" color="textSecondary" numberOfLines={5}>
-            {toast.detail}
-          </AppText>
-        ) : null}
-      </View>
-      {toast.action && (
-        <TextButton
-          label={toast.action.label}
-          onPress={() => {
-            hide();
-            toast.action?.onPress();
-          }}
+      <ColorSchemeContext value="dark">
+        <Message
+          icon={<Icon size={22} {...KIND_ICONS[toast.kind]} />}
+          titlePreset="rowTitle"
+          title={toast.title}
+          detail={toast.detail}
+          detailLineCount={5}
+          action={
+            action && {
+              label: action.label,
+              onPress() {
+                hide();
+                action.onPress();
+              },
+            }
+          }
         />
-      )}
+      </ColorSchemeContext>
     </View>
   );
 }
@@ -67,8 +66,9 @@ export function ToastOutlet({ position }: { position: 'top' | 'bottom' }): React
 /** Shows and announces the overlay store's toast, and carries it over when a sheet closes. */
 export function ToastHost(): ReactElement {
   const { overlay } = useStores();
-  const { toast, openSheetCount } = useStore(overlay);
-  const bottomInset = useSafeAreaInsets().bottom;
+  const { toast, bottomBar, openSheetCount } = useStore(overlay);
+  const insets = useSafeAreaInsets();
+  const bottomOffset = Math.max(bottomBar?.height ?? 0, insets.bottom) + spacing.md;
 
   useEffect(() => {
     if (!toast) return;
@@ -82,13 +82,13 @@ export function ToastHost(): ReactElement {
     const isBrief = toast.kind !== 'error' && !toast.action;
     Toast.show({
       props: toast,
-      bottomOffset: bottomInset + (toast.bottomClearance ?? BOTTOM_CLEARANCE),
+      bottomOffset,
       visibilityTime: isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS,
       onHide: () => {
         if (overlay.getState().toast === toast) overlay.setState({ toast: null });
       },
     });
-  }, [toast, openSheetCount, overlay, bottomInset]);
+  }, [toast, openSheetCount, overlay, bottomOffset]);
 
   return <ToastOutlet position="bottom" />;
 }
@@ -97,9 +97,7 @@ const useStyles = createStylesHook((colors) => ({
   toast: {
     alignSelf: 'stretch',
     minHeight: CONTROL_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.tile,
@@ -108,5 +106,4 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.toast,
     boxShadow: `0 6px 24px ${colors.shadow}`,
   },
-  texts: { flex: 1, paddingVertical: spacing.md },
 }));

@@ -72,7 +72,6 @@ export const scan = defineMessages({
       search: 'Search all spools',
       nearestColor: 'Nearest colour',
       suggested: 'named on the tag',
-      showAll: 'Show all spools',
     },
     choice: {
       title: 'Link the tag to this spool?',
@@ -159,7 +158,6 @@ export const scan = defineMessages({
       search: 'In allen Spulen suchen',
       nearestColor: 'Ähnlichste Farbe',
       suggested: 'laut Tag',
-      showAll: 'Alle Spulen anzeigen',
     },
     choice: {
       title: 'Tag mit dieser Spule verknüpfen?',

@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/controls/AppText';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { SpoolGauge } from '../../components/drawings/SpoolGauge';
+import { DrawingRow } from '../../components/layout/DrawingRow';
 import { Notice } from '../../components/layout/Notice';
+import { useBottomBarLayout } from '../../hooks/useBottomBarLayout';
 import { ILLUSTRATION_COLORS } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/themeContext';
+import { useLayoutMode } from '../../theme/useLayoutMode';
 import { AbilityList } from './components/AbilityList';
 import { PurchaseControls } from './components/PurchaseControls';
 import { usePaywall } from './hooks/usePaywall';
@@ -18,31 +22,39 @@ export function PaywallScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const isNarrow = useWindowDimensions().width < 360;
+  const styles = useStyles();
+  const { isNarrow } = useLayoutMode();
+  const handleFooterLayout = useBottomBarLayout();
   const paywall = usePaywall();
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <ScrollView
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}
-      >
-        <View style={styles.header}>
-          <SpoolGauge size={isNarrow ? 72 : 100} color={ILLUSTRATION_COLORS.amber} fraction={1} />
-          <View style={styles.titles}>
-            <AppText preset="overline" color="accentText">
-              {t('paywall.productName')}
-            </AppText>
-            <AppText role="heading" preset={isNarrow ? 'heading' : 'recordTitle'}>
-              {t('paywall.title')}
-            </AppText>
-          </View>
-        </View>
+      <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
+        <DrawingRow
+          drawing={
+            <SpoolGauge size={isNarrow ? 72 : 100} color={ILLUSTRATION_COLORS.amber} fraction={1} />
+          }
+        >
+          <AppText preset="overline" color="accentText">
+            {t('paywall.productName')}
+          </AppText>
+          <AppText role="heading" preset={isNarrow ? 'heading' : 'recordTitle'}>
+            {t('paywall.title')}
+          </AppText>
+        </DrawingRow>
         <AbilityList />
+      </ScrollView>
+      <ScrollView
+        alwaysBounceVertical={false}
+        onLayout={handleFooterLayout}
+        style={styles.footer}
+        contentContainerStyle={[styles.controls, { paddingBottom: insets.bottom + spacing.sm }]}
+      >
         {paywall.status === 'active' ? (
-          <View style={styles.confirmation}>
+          <>
             <Notice tone="success" title={t('paywall.alreadyPro')} detail={paywall.statusDetail} />
             <Button label={t('common.done')} onPress={paywall.resumeWrite} />
-          </View>
+          </>
         ) : (
           <PurchaseControls paywall={paywall} />
         )}
@@ -57,16 +69,24 @@ export function PaywallScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1 },
   content: {
     flexGrow: 1,
+    justifyContent: 'center',
     gap: spacing.xl,
     paddingHorizontal: spacing.xl,
     paddingTop: MIN_TOUCH_SIZE,
+    paddingBottom: spacing.md,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  titles: { flex: 1, gap: spacing.xs },
-  confirmation: { gap: spacing.md, marginTop: 'auto' },
+  // Scrolls only when large text makes the controls taller than `maxHeight`.
+  footer: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '62%',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
   closeButton: { position: 'absolute', right: spacing.lg },
-});
+}));

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/controls/Button';
-import { EmptyState } from '../../components/layout/EmptyState';
+import { MissingState } from '../../components/layout/MissingState';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
@@ -29,9 +28,10 @@ export function SpoolDetailScreen({
         <SpoolContent entry={entry} />
       ) : (
         <ScrollContent>
-          <EmptyState title={t('errors.spoolNotFound')} message={t('spoolDetail.missingMessage')}>
-            <Button variant="secondary" label={t('common.back')} onPress={navigation.goBack} />
-          </EmptyState>
+          <MissingState
+            title={t('errors.spoolNotFound')}
+            message={t('spoolDetail.missingMessage')}
+          />
         </ScrollContent>
       )}
     </>

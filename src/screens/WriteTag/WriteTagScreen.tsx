@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/controls/Button';
-import { EmptyState } from '../../components/layout/EmptyState';
+import { MissingState } from '../../components/layout/MissingState';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useInventoryState } from '../../hooks/appContext';
@@ -26,9 +25,7 @@ export function WriteTagScreen({ route, navigation }: StackScreenProps<'WriteTag
     if (!details) {
       return (
         <ScrollContent>
-          <EmptyState title={t('errors.spoolNotFound')} message={t('errors.advice.notFound')}>
-            <Button variant="secondary" label={t('common.back')} onPress={navigation.goBack} />
-          </EmptyState>
+          <MissingState title={t('errors.spoolNotFound')} message={t('errors.advice.notFound')} />
         </ScrollContent>
       );
     }

@@ -29,10 +29,22 @@ function getLuminance(color) {
   return 0.2126 * r + 0.7152 * g + 0.0722 * b;
 }
 
+function getContrast(...colors) {
+  const luminances = colors.map(getLuminance);
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
 describe.each(['light', 'dark'])('%s theme', (scheme) => {
   test.each(ROLE_PAIRS)('%s on %s has a contrast of at least 4.5', (text, surface) => {
-    const luminances = [text, surface].map((role) => getLuminance(THEME_COLORS[scheme][role]));
-    const contrast = (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-    expect(contrast).toBeGreaterThanOrEqual(4.5);
+    const colors = THEME_COLORS[scheme];
+    expect(getContrast(colors[text], colors[surface])).toBeGreaterThanOrEqual(4.5);
   });
+
+  test.each(['text', 'textSecondary', 'accentText'])(
+    'the dark %s on a toast has a contrast of at least 4.5',
+    (text) => {
+      const contrast = getContrast(THEME_COLORS.dark[text], THEME_COLORS[scheme].toast);
+      expect(contrast).toBeGreaterThanOrEqual(4.5);
+    },
+  );
 });

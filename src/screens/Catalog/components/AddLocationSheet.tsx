@@ -1,9 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  LocationNameSheet,
-  type NameRejection,
-} from '../../../components/catalog/LocationNameSheet';
+import { LocationNameSheet, useNameDraft } from '../../../components/catalog/LocationNameSheet';
 import { MoveSpoolsSheet } from '../../../components/catalog/MoveSpoolsSheet';
 import { useWrite } from '../../../hooks/useWrite';
 import { addLocation, type AddLocationOutcome } from '../../../operations/locations';
@@ -12,16 +9,15 @@ import { addLocation, type AddLocationOutcome } from '../../../operations/locati
 export function AddLocationSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { isSaving, runWrite, confirmSave } = useWrite('spool');
-  const [text, setText] = useState('');
-  const [rejection, setRejection] = useState<NameRejection | null>(null);
+  const draft = useNameDraft('');
   const [unstoredName, setUnstoredName] = useState<string | null>(null);
 
   function handleOutcome(outcome: AddLocationOutcome): void {
     switch (outcome.kind) {
       case 'invalidName':
-        return setRejection(outcome.reason);
+        return draft.setRejection(outcome.reason);
       case 'exists':
-        return setRejection('exists');
+        return draft.setRejection('exists');
       case 'spoolsRequired':
         return setUnstoredName(outcome.name);
       case 'added':
@@ -37,13 +33,8 @@ export function AddLocationSheet({ onClose }: { onClose(): void }): ReactElement
   return (
     <LocationNameSheet
       title={t('catalog.location.addTitle')}
-      text={text}
-      rejection={rejection}
+      draft={draft}
       isBusy={isSaving}
-      onChangeText={(newText) => {
-        setText(newText);
-        setRejection(null);
-      }}
       onSubmit={(name) =>
         runWrite({ send: (repository) => addLocation(repository, name), onSuccess: handleOutcome })
       }

@@ -1,15 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ColorStrip } from '../../../components/catalog/ColorStrip';
 import { FilamentRow } from '../../../components/catalog/FilamentRow';
 import { StockRow } from '../../../components/catalog/StockRow';
-import { Icon, type IconName } from '../../../components/controls/Icon';
+import { type IconName } from '../../../components/controls/Icon';
+import { IconCircle } from '../../../components/controls/IconCircle';
 import type { CatalogItem, LocationItem, VendorItem } from '../../../domain/catalogLists';
 import { usePushScreen } from '../../../hooks/usePushScreen';
 import { getVendorName } from '../../../i18n/recordLabels';
-import { radii } from '../../../theme/metrics';
-import { createStylesHook } from '../../../theme/themeContext';
 
 interface GroupRowProps {
   item: VendorItem | LocationItem;
@@ -21,15 +19,10 @@ interface GroupRowProps {
 
 function GroupRow({ item: { colors, stock }, icon, ...row }: GroupRowProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <StockRow
       {...row}
-      leading={
-        <View style={styles.iconTile}>
-          <Icon name={icon} color="textSecondary" />
-        </View>
-      }
+      leading={<IconCircle name={icon} size={40} color="textSecondary" />}
       footnote={<ColorStrip colors={colors} size={16} maxCount={7} />}
       spokenDetails={[
         row.subtitle,
@@ -77,14 +70,3 @@ export function getItemKey(item: CatalogItem): string | number {
   if (item.kind === 'location') return item.name;
   return item.kind === 'filament' ? item.filament.id : item.vendor.id;
 }
-
-const useStyles = createStylesHook((colors) => ({
-  iconTile: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.control,
-    backgroundColor: colors.surfaceRaised,
-  },
-}));

@@ -11,7 +11,9 @@ import { useOpenSpoolList } from '../../../hooks/useOpenSpoolList';
 import { CHART_COLORS } from '../../../theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/metrics';
 import { useColors } from '../../../theme/themeContext';
+import { useLayoutMode } from '../../../theme/useLayoutMode';
 import { LegendDot } from './LegendDot';
+import { ShareLine } from './ShareLine';
 
 const CHART_SIZE = 128;
 
@@ -26,6 +28,7 @@ export function MaterialsCard({
 }: MaterialsCardProps): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();
+  const { isStacked } = useLayoutMode();
   const { formatPercent, formatWeight } = useFormatters();
   const openSpoolList = useOpenSpoolList();
   if (totalWeightG <= 0) return null;
@@ -74,7 +77,7 @@ export function MaterialsCard({
             </AppText>
           </View>
         </View>
-        <View style={styles.legend}>
+        <View style={[styles.legend, isStacked && styles.fullWidth]}>
           {slices.map(({ name, share, weightG, color, materialKeys }) => (
             <Touchable
               key={color}
@@ -83,16 +86,12 @@ export function MaterialsCard({
               onPress={() => openSpoolList({ materialKeys })}
               style={styles.legendRow}
             >
-              <LegendDot color={color} />
-              <AppText preset="bodyStrong" numberOfLines={1} style={styles.name}>
-                {name}
-              </AppText>
-              <AppText preset="caption" color="textMuted">
-                {share}
-              </AppText>
-              <AppText preset="figure" style={styles.weight}>
-                {formatWeight(weightG)}
-              </AppText>
+              <ShareLine
+                leading={<LegendDot color={color} />}
+                name={name}
+                detail={share}
+                weight={formatWeight(weightG)}
+              />
             </Touchable>
           ))}
         </View>
@@ -113,12 +112,6 @@ const styles = StyleSheet.create({
   chart: { marginLeft: -spacing.sm },
   center: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   legend: { flexGrow: 1, flexBasis: 170 },
-  legendRow: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  name: { flex: 1 },
-  weight: { minWidth: 54, fontSize: 16, textAlign: 'right' },
+  fullWidth: { flexBasis: '100%', gap: spacing.sm },
+  legendRow: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

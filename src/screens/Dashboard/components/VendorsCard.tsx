@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/controls/AppText';
+import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
 import { LevelBar } from '../../../components/drawings/LevelBar';
 import { Card } from '../../../components/layout/Card';
@@ -12,6 +11,7 @@ import { useOpenSpoolList } from '../../../hooks/useOpenSpoolList';
 import { getVendorName } from '../../../i18n/recordLabels';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/metrics';
 import { useCollapsedList } from '../../../components/layout/useCollapsedList';
+import { ShareLine } from './ShareLine';
 
 const COLLAPSED_ROW_COUNT = 8;
 
@@ -37,17 +37,7 @@ export function VendorsCard({ vendors }: { vendors: StockGroup<number | null>[] 
             onPress={() => openSpoolList({ vendorIds: [vendorId] })}
             style={styles.row}
           >
-            <View style={styles.line}>
-              <AppText preset="bodyStrong" numberOfLines={1} style={styles.name}>
-                {name}
-              </AppText>
-              <AppText preset="caption" color="textMuted">
-                {count}
-              </AppText>
-              <AppText preset="figure" style={styles.weight}>
-                {formatWeight(weightG)}
-              </AppText>
-            </View>
+            <ShareLine name={name} detail={count} weight={formatWeight(weightG)} />
             <LevelBar fraction={maxWeightG > 0 ? weightG / maxWeightG : 0} color="textMuted" />
           </Touchable>
         );
@@ -60,7 +50,4 @@ export function VendorsCard({ vendors }: { vendors: StockGroup<number | null>[] 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
   row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', gap: spacing.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
-  weight: { minWidth: 54, fontSize: 16, textAlign: 'right' },
 });

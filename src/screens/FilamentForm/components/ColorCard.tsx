@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { AppText } from '../../../components/controls/AppText';
 import { Button } from '../../../components/controls/Button';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { SpoolGauge } from '../../../components/drawings/SpoolGauge';
 import { FieldError } from '../../../components/forms/FieldLayout';
 import { Card } from '../../../components/layout/Card';
+import { DrawingRow } from '../../../components/layout/DrawingRow';
 import { Notice } from '../../../components/layout/Notice';
 import { canAddColor } from '../../../domain/colorEditing';
 import type { FilamentColor, MultiColorDirection } from '../../../domain/records';
 import { useFormField } from '../../../hooks/useFormField';
-import { spacing } from '../../../theme/metrics';
 import { ColorRow } from './ColorRow';
 import { ColorSheet } from './ColorSheet';
 
@@ -37,17 +37,14 @@ export function ColorCard(): ReactElement {
   return (
     <View ref={containerRef} collapsable={false}>
       <Card title={t('records.field.color')}>
-        <View style={styles.preview}>
-          <SpoolGauge size={88} color={color} fraction={1} />
-          <View style={styles.texts}>
-            <AppText preset="figure">
-              {count === 0 ? t('forms.color.none') : t('forms.color.count', { count })}
-            </AppText>
-            <AppText preset="caption" color="textMuted">
-              {getExplanation()}
-            </AppText>
-          </View>
-        </View>
+        <DrawingRow drawing={<SpoolGauge size={88} color={color} fraction={1} />}>
+          <AppText preset="figure">
+            {count === 0 ? t('forms.color.none') : t('forms.color.count', { count })}
+          </AppText>
+          <AppText preset="caption" color="textMuted">
+            {getExplanation()}
+          </AppText>
+        </DrawingRow>
         {error ? <FieldError message={error} /> : null}
         {count > 1 && (
           <SegmentedControl
@@ -99,8 +96,3 @@ export function ColorCard(): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  texts: { flex: 1, gap: spacing.xxs },
-});

@@ -1,9 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  LocationNameSheet,
-  type NameRejection,
-} from '../../../components/catalog/LocationNameSheet';
+import { LocationNameSheet, useNameDraft } from '../../../components/catalog/LocationNameSheet';
 import { ConfirmSheet } from '../../../components/overlays/ConfirmSheet';
 import { useInventoryState } from '../../../hooks/appContext';
 import { useToast } from '../../../hooks/useToast';
@@ -26,8 +23,7 @@ export function RenameLocationSheet({
   const showToast = useToast();
   const sync = useInventoryState((state) => state.sync);
   const { isSaving, runWrite, confirmSave } = useWrite('spool');
-  const [text, setText] = useState(name);
-  const [rejection, setRejection] = useState<NameRejection | null>(null);
+  const draft = useNameDraft(name);
   const [mergeTarget, setMergeTarget] = useState<string | null>(null);
 
   function finishRename(newName: string, isOldNameListed: boolean): void {
@@ -44,7 +40,7 @@ export function RenameLocationSheet({
   function handleOutcome(outcome: RenameLocationOutcome): void {
     switch (outcome.kind) {
       case 'invalidName':
-        return setRejection(outcome.reason);
+        return draft.setRejection(outcome.reason);
       case 'unchanged':
         return onClose();
       case 'notFound':
@@ -83,13 +79,8 @@ export function RenameLocationSheet({
     <LocationNameSheet
       title={t('catalog.location.renameTitle')}
       subtitle={name}
-      text={text}
-      rejection={rejection}
+      draft={draft}
       isBusy={isSaving}
-      onChangeText={(newText) => {
-        setText(newText);
-        setRejection(null);
-      }}
       onSubmit={sendRename}
       onClose={onClose}
     />

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/controls/AppText';
-import { Icon } from '../../../components/controls/Icon';
-import { radii, spacing } from '../../../theme/metrics';
-import { createStylesHook } from '../../../theme/themeContext';
+import { IconCircle } from '../../../components/controls/IconCircle';
+import { spacing } from '../../../theme/metrics';
 
 const ABILITIES = [
   { name: 'usage', icon: 'scale-outline' },
@@ -15,14 +14,11 @@ const ABILITIES = [
 
 export function AbilityList(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <View style={styles.list}>
       {ABILITIES.map(({ name, icon }) => (
         <View key={name} accessible style={styles.row}>
-          <View style={styles.iconCircle}>
-            <Icon name={icon} size={22} color="accentText" />
-          </View>
+          <IconCircle name={icon} size={44} color="accentText" fill="accentSoft" />
           <View style={styles.texts}>
             <AppText preset="rowTitle">{t(`paywall.abilities.${name}.title`)}</AppText>
             <AppText preset="caption" color="textMuted">
@@ -35,16 +31,8 @@ export function AbilityList(): ReactElement {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   list: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  iconCircle: {
-    width: 44,
-    height: 44,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.accentSoft,
-  },
   texts: { flex: 1, gap: spacing.xxs },
-}));
+});

@@ -6,7 +6,6 @@ import { Button } from '../../../components/controls/Button';
 import { TextButton } from '../../../components/controls/TextButton';
 import { Notice } from '../../../components/layout/Notice';
 import type { SubscriptionPlan } from '../../../services/billing';
-import { spacing } from '../../../theme/metrics';
 import type { Paywall } from '../hooks/usePaywall';
 import { PlanPicker } from './PlanPicker';
 
@@ -35,7 +34,7 @@ export function PurchaseControls({ paywall }: { paywall: Paywall }): ReactElemen
   const { transaction } = paywall;
 
   return (
-    <View style={styles.controls}>
+    <>
       <StoreNotice paywall={paywall} />
       <PlanPicker value={plan} isDisabled={transaction !== null} onChange={setPlan} />
       <Button
@@ -63,11 +62,10 @@ export function PurchaseControls({ paywall }: { paywall: Paywall }): ReactElemen
           {t('paywall.alwaysFree')}
         </AppText>
       </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.sm },
   footnote: { textAlign: 'center' },
 });

@@ -12,8 +12,6 @@ import { useToast } from '../../../hooks/useToast';
 import type { SubscriptionPlan } from '../../../services/billing';
 
 const SLOW_TRANSACTION_MS = 5000;
-/** Keeps a failure toast below the Continue button. */
-const TOAST_CLEARANCE = 0;
 
 export interface Paywall extends Pick<Subscription, 'status' | 'statusDetail' | 'transaction'> {
   isSlow: boolean;
@@ -33,7 +31,7 @@ export function usePaywall(): Paywall {
   const { overlay } = useStores();
   const { isDemo, demoTrial } = useSession();
   const hasDemoTrial = useStore(demoTrial, (trial) => trial.isActive);
-  const { purchase, restore, ...subscription } = useSubscription(TOAST_CLEARANCE);
+  const { purchase, restore, ...subscription } = useSubscription();
   const { transaction } = subscription;
   const [isSlow, setIsSlow] = useState(false);
   const [isStoreUnavailable, setIsStoreUnavailable] = useState(false);

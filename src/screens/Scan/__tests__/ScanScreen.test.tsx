@@ -123,7 +123,7 @@ describe('the camera', () => {
     const app = await renderScanner();
     await act(async () => app.qrScanner.triggerCameraError());
     await screen.findByText('The camera didn’t start');
-    await tap('Try again');
+    await tap('Retry');
     expect(app.qrScanner.isPreviewMounted()).toBe(true);
   });
 });

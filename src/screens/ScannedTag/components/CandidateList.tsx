@@ -2,13 +2,12 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../../components/controls/Button';
 import { FirstSyncState } from '../../../components/inventory/FirstSyncState';
+import { NoMatchingSpoolsState } from '../../../components/inventory/NoMatchingSpoolsState';
 import { NoSpoolsState } from '../../../components/inventory/NoSpoolsState';
 import { SpoolRow } from '../../../components/inventory/SpoolRow';
 import { SyncBanner } from '../../../components/inventory/SyncBanner';
 import { CardList } from '../../../components/layout/CardList';
-import { EmptyState } from '../../../components/layout/EmptyState';
 import { SkeletonRows } from '../../../components/layout/Skeleton';
 import type { TagContent } from '../../../domain/tagContent';
 import { useInventoryState } from '../../../hooks/appContext';
@@ -41,19 +40,7 @@ export function CandidateList({ uid, content }: CandidateListProps): ReactElemen
   function renderEmptyList(): ReactElement {
     if (!isSynced) return <FirstSyncState skeleton={<SkeletonRows rowCount={3} />} />;
     if (spools.size === 0) return <NoSpoolsState />;
-    return (
-      <EmptyState
-        icon="search"
-        title={t('spoolList.noResultsTitle')}
-        message={t('spoolList.noResultsMessage')}
-      >
-        <Button
-          variant="secondary"
-          label={t('scan.candidates.showAll')}
-          onPress={candidates.clearSearchAndFilter}
-        />
-      </EmptyState>
-    );
+    return <NoMatchingSpoolsState onClear={candidates.clearSearchAndFilter} />;
   }
 
   return (

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, type IconName } from '../../../components/controls/Icon';
+import { type IconName } from '../../../components/controls/Icon';
+import { IconCircle } from '../../../components/controls/IconCircle';
 import { StatGrid } from '../../../components/layout/StatGrid';
 import { TagPreviewCard } from '../../../components/nfc/TagPreviewCard';
 import { getPayloadHexes } from '../../../domain/openSpool';
 import type { TagContent } from '../../../domain/tagContent';
-import { radii } from '../../../theme/metrics';
-import { createStylesHook } from '../../../theme/themeContext';
 
 const ICONS = {
   spoolReference: 'pricetag-outline',
@@ -30,7 +28,6 @@ interface TagContentCardProps {
 
 export function TagContentCard({ uid, content }: TagContentCardProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
 
   if (content.kind !== 'openSpool') {
     const values = {
@@ -42,11 +39,7 @@ export function TagContentCard({ uid, content }: TagContentCardProps): ReactElem
         overline={uid}
         title={t(`scan.content.${content.kind}.title`, values)}
         subtitle={t(`scan.content.${content.kind}.detail`, values)}
-        leading={
-          <View style={styles.iconCircle}>
-            <Icon name={ICONS[content.kind]} size={26} color="textMuted" />
-          </View>
-        }
+        leading={<IconCircle name={ICONS[content.kind]} size={56} />}
       />
     );
   }
@@ -76,14 +69,3 @@ export function TagContentCard({ uid, content }: TagContentCardProps): ReactElem
     </TagPreviewCard>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  iconCircle: {
-    width: 56,
-    height: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.surfaceRaised,
-  },
-}));

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/controls/AppText';
-import { Icon, type IconName } from '../../../components/controls/Icon';
-import { TextButton } from '../../../components/controls/TextButton';
+import { type IconName } from '../../../components/controls/Icon';
+import { ActionRow } from '../../../components/layout/ActionRow';
 import { RowGroup } from '../../../components/layout/Card';
 import type { WeightAction } from '../../../domain/history';
 import type { Spool } from '../../../domain/records';
@@ -12,7 +12,6 @@ import { useCollapsedList } from '../../../components/layout/useCollapsedList';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useWriteGuard } from '../../../hooks/useWriteGuard';
 import { joinDetails } from '../../../i18n/recordLabels';
-import { spacing } from '../../../theme/metrics';
 import type { SpoolHistory } from '../hooks/useSpoolHistory';
 import { useWeightText } from '../hooks/useWeightText';
 
@@ -53,37 +52,29 @@ export function HistoryCard({
           formatMoment(entry.recordedAt),
           describeRemaining(entry.change.after.remainingWeightG),
         );
+        const canUndo = index === 0 && isSameWeightState(spool, entry.change.after);
+        const undo = {
+          text: t('common.undo'),
+          label: t('weighing.history.undoLabel', { entry: title }),
+          isDisabled: history.isUndoing,
+          ...guardWrite(() => history.undoEntry(entry)),
+        };
         return (
-          <View key={entry.recordedAt} style={styles.row}>
-            <Icon name={ACTION_ICONS[entry.action.kind]} color="textMuted" />
-            <View accessible aria-label={`${title}, ${detail}`} style={styles.texts}>
+          <ActionRow
+            key={entry.recordedAt}
+            icon={ACTION_ICONS[entry.action.kind]}
+            action={canUndo ? undo : undefined}
+          >
+            <View accessible aria-label={`${title}, ${detail}`}>
               <AppText preset="bodyStrong">{title}</AppText>
               <AppText preset="caption" color="textMuted">
                 {detail}
               </AppText>
             </View>
-            {index === 0 && isSameWeightState(spool, entry.change.after) && (
-              <TextButton
-                text={t('common.undo')}
-                label={t('weighing.history.undoLabel', { entry: title })}
-                isDisabled={history.isUndoing}
-                {...guardWrite(() => history.undoEntry(entry))}
-              />
-            )}
-          </View>
+          </ActionRow>
         );
       })}
       {toggle}
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-  },
-  texts: { flex: 1, paddingVertical: spacing.md },
-});

@@ -159,7 +159,7 @@ test('saving again after a dropped connection does not add the spool twice', asy
   app.server.injectFault(CREATE, { kind: 'drop', afterApplying: true });
   app.server.injectFault(lookup, { kind: 'drop', afterApplying: false });
   await submitForm(app, 'Add spool');
-  expect(screen.getByText('Couldn’t confirm that it was added')).toBeOnTheScreen();
+  expect(screen.getByText('Can’t confirm that it was added')).toBeOnTheScreen();
 
   await submitForm(app, 'Add spool');
   expect(app.listWrites()).toEqual(['POST /spool']);

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/controls/AppText';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { SpoolGauge } from '../../../components/drawings/SpoolGauge';
@@ -8,13 +7,13 @@ import { FormNumberInput } from '../../../components/forms/FormInputs';
 import type { FormContext } from '../../../components/forms/inputSchemas';
 import { WeightFigure } from '../../../components/inventory/WeightFigure';
 import { Card } from '../../../components/layout/Card';
+import { DrawingRow } from '../../../components/layout/DrawingRow';
 import { NO_COLOR } from '../../../domain/color';
 import { formatOptionalInput } from '../../../domain/decimalInput';
 import { getInheritedWeights, LEVEL_KINDS, type LevelKind } from '../../../domain/formWeights';
 import type { Spool } from '../../../domain/records';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useFormField } from '../../../hooks/useFormField';
-import { spacing } from '../../../theme/metrics';
 import { useWeightPreview } from '../hooks/useWeightPreview';
 
 export function WeightCard({ context }: { context: FormContext<Spool> }): ReactElement {
@@ -60,30 +59,27 @@ export function WeightCard({ context }: { context: FormContext<Spool> }): ReactE
         placeholder={baselineText}
         help={stored ? undefined : t('forms.spool.levelHelp')}
       />
-      <View accessible style={styles.preview}>
-        <SpoolGauge
-          size={64}
-          color={filamentDetails?.filament.color ?? NO_COLOR}
-          fraction={remainingFraction ?? 0}
-        />
-        <View style={styles.texts}>
-          <AppText preset="overline" color="textMuted">
-            {t('weighing.remainingAfter')}
+      <DrawingRow
+        accessible
+        drawing={
+          <SpoolGauge
+            size={64}
+            color={filamentDetails?.filament.color ?? NO_COLOR}
+            fraction={remainingFraction ?? 0}
+          />
+        }
+      >
+        <AppText preset="overline" color="textMuted">
+          {t('weighing.remainingAfter')}
+        </AppText>
+        {remainingWeightG === null ? (
+          <AppText preset="figure" color="textMuted">
+            {t('records.status.unknown')}
           </AppText>
-          {remainingWeightG === null ? (
-            <AppText preset="figure" color="textMuted">
-              {t('records.status.unknown')}
-            </AppText>
-          ) : (
-            <WeightFigure preset="figureMedium" text={formatGrams(remainingWeightG)} />
-          )}
-        </View>
-      </View>
+        ) : (
+          <WeightFigure preset="figureMedium" text={formatGrams(remainingWeightG)} />
+        )}
+      </DrawingRow>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
-});

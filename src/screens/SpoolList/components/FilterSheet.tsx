@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { Chip, ChipGroup } from '../../../components/controls/Chip';
-import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { TextButton } from '../../../components/controls/TextButton';
+import { ArchiveScopeControl } from '../../../components/inventory/ArchiveScopeControl';
 import { SectionTitle } from '../../../components/layout/Card';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
-import { ARCHIVE_SCOPES, EMPTY_SPOOL_FILTER, type SpoolFilter } from '../../../domain/spoolFilter';
+import { EMPTY_SPOOL_FILTER, type SpoolFilter } from '../../../domain/spoolFilter';
 import { spacing } from '../../../theme/metrics';
 import type { FilterSection } from '../hooks/useFilterSections';
 
@@ -89,12 +89,7 @@ export function FilterSheet({
         ))}
       <View style={styles.scope}>
         <SectionTitle>{t('spoolList.archiveScope.title')}</SectionTitle>
-        <SegmentedControl
-          label={t('spoolList.archiveScope.title')}
-          segments={ARCHIVE_SCOPES.map((value) => ({
-            value,
-            label: t(`spoolList.archiveScope.${value}`),
-          }))}
+        <ArchiveScopeControl
           value={filter.archiveScope}
           onChange={(archiveScope) => onChange({ ...filter, archiveScope })}
         />

@@ -5,10 +5,10 @@ import { AppText } from '../../../../components/controls/AppText';
 import { Icon } from '../../../../components/controls/Icon';
 import { SpoolGauge } from '../../../../components/drawings/SpoolGauge';
 import { WeightFigure } from '../../../../components/inventory/WeightFigure';
+import { DrawingRow } from '../../../../components/layout/DrawingRow';
 import type { SpoolDetails } from '../../../../domain/records';
 import { getInitialWeight, getRemainingFraction } from '../../../../domain/spoolWeights';
 import { useFormatters } from '../../../../hooks/useFormatters';
-import { spacing } from '../../../../theme/metrics';
 import { useWeightText } from '../../hooks/useWeightText';
 
 interface WeightPreviewProps {
@@ -38,45 +38,42 @@ export function WeightPreview({
     getRemainingFraction(weightG, initialWeightG) ?? 0;
 
   return (
-    <View
+    <DrawingRow
       accessible
       aria-live="polite"
       aria-label={
         resultG === null ? note : t('weighing.preview', { weight: formatGrams(resultG), note })
       }
-      style={styles.preview}
+      drawing={
+        <SpoolGauge
+          size={76}
+          color={filament.color}
+          fraction={getFraction(resultG ?? currentG)}
+          previousFraction={getFraction(currentG)}
+        />
+      }
     >
-      <SpoolGauge
-        size={76}
-        color={filament.color}
-        fraction={getFraction(resultG ?? currentG)}
-        previousFraction={getFraction(currentG)}
-      />
-      <View style={styles.texts}>
-        <AppText preset="overline" color="textMuted">
-          {t('weighing.remainingAfter')}
+      <AppText preset="overline" color="textMuted">
+        {t('weighing.remainingAfter')}
+      </AppText>
+      <View style={styles.figures}>
+        <AppText preset="figure" color="textMuted">
+          {formatOptionalGrams(currentG)}
         </AppText>
-        <View style={styles.figures}>
-          <AppText preset="figure" color="textMuted">
-            {formatOptionalGrams(currentG)}
-          </AppText>
-          <Icon name="arrow-forward" size={15} color="textMuted" />
-          {resultG === null ? (
-            <WeightFigure preset="figureMedium" color="textMuted" text="–" />
-          ) : (
-            <WeightFigure preset="figureMedium" text={formatGrams(resultG)} />
-          )}
-        </View>
-        <AppText preset="caption" color={isWarning ? 'warning' : 'textMuted'}>
-          {note}
-        </AppText>
+        <Icon name="arrow-forward" size={15} color="textMuted" />
+        {resultG === null ? (
+          <WeightFigure preset="figureMedium" color="textMuted" text="–" />
+        ) : (
+          <WeightFigure preset="figureMedium" text={formatGrams(resultG)} />
+        )}
       </View>
-    </View>
+      <AppText preset="caption" color={isWarning ? 'warning' : 'textMuted'}>
+        {note}
+      </AppText>
+    </DrawingRow>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  texts: { flex: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
 });
