@@ -6,6 +6,7 @@ import type { SpoolEntry } from '../../domain/entries';
 import type { FilamentColor } from '../../domain/records';
 import { groupStock } from '../../domain/stockSummary';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLayoutMode } from '../../theme/useLayoutMode';
 import { EmptySpoolGauge, SpoolGauge } from '../drawings/SpoolGauge';
 import { ColorStrip } from './ColorStrip';
 import { StockSummaryCard } from './StockSummaryCard';
@@ -49,6 +50,7 @@ function SpoolCluster({ colors, size }: { colors: FilamentColor[]; size: number 
 export function GroupSummaryCard({ activeSpools }: { activeSpools: SpoolEntry[] }): ReactElement {
   const { t } = useTranslation();
   const { formatWeight } = useFormatters();
+  const { isNarrow } = useLayoutMode();
   const colors = listColors(activeSpools);
   const materials = groupStock(activeSpools, (entry) => entry.materialKey)
     .filter(({ weightG }) => weightG > 0)
@@ -64,7 +66,7 @@ export function GroupSummaryCard({ activeSpools }: { activeSpools: SpoolEntry[] 
         value: formatWeight(weightG),
       }))}
     >
-      <ColorStrip colors={colors} size={18} maxCount={13} />
+      <ColorStrip colors={colors} size={18} maxCount={isNarrow ? 8 : 13} />
     </StockSummaryCard>
   );
 }

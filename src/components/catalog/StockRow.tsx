@@ -1,6 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { CatalogStock } from '../../domain/catalogStock';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../controls/AppText';
@@ -32,7 +31,7 @@ export function StockRow({ spokenDetails, stock, ...row }: StockRowProps): React
         .filter(Boolean)
         .join(', ')}
       figures={
-        <View style={styles.stock}>
+        <>
           {hasSpools &&
             (weight === null ? (
               <AppText preset="label" color="textMuted">
@@ -44,10 +43,8 @@ export function StockRow({ spokenDetails, stock, ...row }: StockRowProps): React
           <AppText preset="caption" color="textMuted">
             {count}
           </AppText>
-        </View>
+        </>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({ stock: { alignItems: 'flex-end' } });

@@ -4,6 +4,7 @@ import { getCatalogStock } from '../../domain/catalogStock';
 import type { SpoolEntry } from '../../domain/entries';
 import { useInventoryState } from '../../hooks/appContext';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLayoutMode } from '../../theme/useLayoutMode';
 import { SummaryCard } from '../inventory/SummaryCard';
 import type { Detail } from '../layout/DetailRow';
 
@@ -27,6 +28,7 @@ export function StockSummaryCard({
 }: StockSummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatWeight } = useFormatters();
+  const { isNarrow } = useLayoutMode();
   const isComplete = useInventoryState((state) => state.syncedAt !== null);
 
   const { spoolCount, weightG } = getCatalogStock(activeSpools);
@@ -42,7 +44,7 @@ export function StockSummaryCard({
       renderDrawing={renderDrawing}
       overline={t('catalog.inStock')}
       weight={weight}
-      caption={counts.join(' · ')}
+      caption={counts.join(isNarrow ? '\n' : ' · ')}
       stats={isComplete ? stats : []}
     >
       {children}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { ColorRole } from '../../theme/colors';
-import { MIN_TOUCH_SIZE, radii } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/themeContext';
 import { Icon, type IconName } from './Icon';
 import { LockBadge } from './LockBadge';
@@ -29,9 +29,12 @@ export function IconButton({
   const styles = useStyles();
   const { lock } = press;
   return (
-    <Touchable {...press} style={[styles.button, styles[lock ? 'outlined' : variant], style]}>
+    <Touchable
+      {...press}
+      style={[styles.button, styles[lock && variant === 'primary' ? 'outlined' : variant], style]}
+    >
       <Icon name={icon} size={22} color={lock ? 'textMuted' : ICON_COLORS[variant]} />
-      {lock && <LockBadge lock={lock} inset={-2} />}
+      {lock && <LockBadge lock={lock} inset={variant === 'accent' ? spacing.xxs : -spacing.xxs} />}
     </Touchable>
   );
 }

@@ -4,6 +4,9 @@ import { spacing } from '../../theme/metrics';
 import { AppText } from '../controls/AppText';
 import { Badge } from '../controls/Badge';
 
+/** Longer names would push the record's figures off the screen at the large size. */
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 interface RecordHeadingProps {
   title: string;
   badge?: string | null;
@@ -14,7 +17,10 @@ interface RecordHeadingProps {
 export function RecordHeading({ title, badge, subtitle }: RecordHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
-      <AppText role="heading" preset="recordTitle">
+      <AppText
+        role="heading"
+        preset={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'recordTitle'}
+      >
         {title}
       </AppText>
       <View style={styles.line}>

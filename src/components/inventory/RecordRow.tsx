@@ -33,10 +33,10 @@ export function RecordRow({
   trailing,
   ...press
 }: RecordRowProps): ReactElement {
-  const { isStacked } = useLayoutMode();
+  const { isNarrow, isStacked } = useLayoutMode();
   const lineCount = isStacked ? 2 : 1;
   return (
-    <Touchable {...press} style={styles.row}>
+    <Touchable {...press} style={[styles.row, isNarrow && styles.narrowRow]}>
       {leading}
       <View style={styles.texts}>
         <View style={[styles.titleLine, isStacked && styles.wrapped]}>
@@ -53,9 +53,9 @@ export function RecordRow({
           {subtitle}
         </AppText>
         {footnote}
-        {isStacked && figures}
+        {figures && isStacked ? <View style={styles.stackedFigures}>{figures}</View> : null}
       </View>
-      {!isStacked && figures}
+      {figures && !isStacked ? <View style={styles.figures}>{figures}</View> : null}
       {trailing}
     </Touchable>
   );
@@ -70,6 +70,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  narrowRow: { gap: spacing.sm },
+  stackedFigures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  figures: { alignItems: 'flex-end' },
   texts: { flex: 1, gap: spacing.xxs },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },

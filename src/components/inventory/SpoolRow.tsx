@@ -10,6 +10,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { getFilamentName, getVendorName, joinDetails } from '../../i18n/recordLabels';
 import { STATUS_COLORS, type ColorRole } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
+import { useLayoutMode } from '../../theme/useLayoutMode';
 import { AppText } from '../controls/AppText';
 import { Icon, type IconName } from '../controls/Icon';
 import { ColorSwatch } from '../drawings/ColorSwatch';
@@ -49,6 +50,7 @@ function RemainingLevel({
   statusText,
   weightText,
 }: RemainingLevelProps): ReactElement {
+  const { isNarrow } = useLayoutMode();
   const { remainingWeightG } = entry.spool;
   const fraction = getRemainingFraction(
     remainingWeightG,
@@ -57,7 +59,7 @@ function RemainingLevel({
   const { text: textColor, fill } = STATUS_COLORS[status];
 
   return (
-    <View style={styles.level}>
+    <View style={[styles.level, isNarrow && styles.narrowLevel]}>
       {remainingWeightG ? (
         <View style={styles.inline}>
           {status === 'low' && <Icon name="warning" size={13} color={textColor} />}
@@ -157,6 +159,7 @@ export const SpoolRow = memo(function SpoolRow({
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  narrowLevel: { minWidth: 48 },
   footnote: { flexShrink: 1 },
   level: { minWidth: 64, alignItems: 'flex-end', gap: spacing.xs },
 });

@@ -50,11 +50,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.md,
+    gap: spacing.md,
     paddingVertical: spacing.md,
   },
   body: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: spacing.sm },
   texts: { flex: 1, alignSelf: 'center', gap: spacing.xxs },
   // The touch area reaches into the padding instead of adding to the height.
-  action: { maxWidth: '100%', marginLeft: 'auto', marginVertical: -spacing.sm },
+  action: { maxWidth: '100%', marginLeft: 'auto', marginVertical: -spacing.md },
 });

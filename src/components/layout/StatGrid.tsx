@@ -17,7 +17,7 @@ export function StatGrid({ stats }: { stats: Detail[] }): ReactElement {
           aria-label={`${label}: ${value ?? t('records.status.unknown')}`}
           style={styles.stat}
         >
-          <AppText preset="caption" color="textMuted">
+          <AppText preset="caption" color="textMuted" numberOfLines={1}>
             {label}
           </AppText>
           <AppText preset="figure" color={value === null ? 'textMuted' : 'text'}>

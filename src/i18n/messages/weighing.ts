@@ -131,7 +131,7 @@ export const weighing = defineMessages({
       raiseTitle: 'Anfangsgewicht erhöhen?',
       raiseMessage:
         '{{weight}} ist mehr, als anfangs auf der Spule war. Beim Speichern wird das ihr Anfangsgewicht.',
-      raiseConfirm: 'Auf {{weight}} erhöhen und speichern',
+      raiseConfirm: 'Auf {{weight}} erhöhen',
       recorded: 'Gewicht erfasst',
     },
     history: {

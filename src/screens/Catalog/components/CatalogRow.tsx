@@ -8,6 +8,7 @@ import { IconCircle } from '../../../components/controls/IconCircle';
 import type { CatalogItem, LocationItem, VendorItem } from '../../../domain/catalogLists';
 import { usePushScreen } from '../../../hooks/usePushScreen';
 import { getVendorName } from '../../../i18n/recordLabels';
+import { useLayoutMode } from '../../../theme/useLayoutMode';
 
 interface GroupRowProps {
   item: VendorItem | LocationItem;
@@ -19,11 +20,12 @@ interface GroupRowProps {
 
 function GroupRow({ item: { colors, stock }, icon, ...row }: GroupRowProps): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useLayoutMode();
   return (
     <StockRow
       {...row}
       leading={<IconCircle name={icon} size={40} color="textSecondary" />}
-      footnote={<ColorStrip colors={colors} size={16} maxCount={7} />}
+      footnote={<ColorStrip colors={colors} size={16} maxCount={isNarrow ? 4 : 7} />}
       spokenDetails={[
         row.subtitle,
         colors.length > 0 && t('catalog.colorCount', { count: colors.length }),

@@ -125,5 +125,5 @@ export function MeasureSheet({ details, history, onClose }: SpoolSheetProps): Re
 }
 
 const styles = StyleSheet.create({
-  unit: { maxWidth: '45%', paddingRight: spacing.sm, textAlign: 'right' },
+  unit: { maxWidth: '50%', paddingRight: spacing.sm, textAlign: 'right' },
 });

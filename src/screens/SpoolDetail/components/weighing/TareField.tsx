@@ -41,7 +41,7 @@ export function TareField({
 
   return (
     <View style={styles.line}>
-      <AppText color="textSecondary" numberOfLines={2} style={styles.text}>
+      <AppText color="textSecondary" numberOfLines={3} style={styles.text}>
         {t('weighing.measure.tare', { weight: formatGrams(storedTare.weightG) })}{' '}
         <AppText color="textMuted">
           {t(`weighing.measure.tareSource.${storedTare.source}`, {
