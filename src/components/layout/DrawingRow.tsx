@@ -4,21 +4,29 @@ import { spacing } from '../../theme/metrics';
 import { useLayoutMode } from '../../theme/useLayoutMode';
 
 interface DrawingRowProps extends Omit<ViewProps, 'style'> {
-  /** Decorative. It is left out with large text, which needs the whole width. */
   drawing: ReactNode;
+  /** With large text a decorative drawing is left out, and any other goes above the texts. */
+  isDecorative?: boolean;
 }
 
-export function DrawingRow({ drawing, children, ...viewProps }: DrawingRowProps): ReactElement {
+export function DrawingRow({
+  drawing,
+  isDecorative = false,
+  children,
+  ...viewProps
+}: DrawingRowProps): ReactElement {
   const { isStacked } = useLayoutMode();
   return (
-    <View {...viewProps} style={styles.row}>
-      {!isStacked && drawing}
-      <View style={styles.texts}>{children}</View>
+    <View {...viewProps} style={isStacked ? styles.stacked : styles.row}>
+      {!(isStacked && isDecorative) && drawing}
+      <View style={[styles.texts, !isStacked && styles.fill]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  texts: { flex: 1, gap: spacing.xxs },
+  stacked: { gap: spacing.sm },
+  texts: { gap: spacing.xxs },
+  fill: { flex: 1 },
 });

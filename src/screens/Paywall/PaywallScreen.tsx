@@ -31,6 +31,7 @@ export function PaywallScreen(): ReactElement {
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
         <DrawingRow
+          isDecorative
           drawing={
             <SpoolGauge size={isNarrow ? 72 : 100} color={ILLUSTRATION_COLORS.amber} fraction={1} />
           }

@@ -60,6 +60,7 @@ export function WeightCard({ context }: { context: FormContext<Spool> }): ReactE
         help={stored ? undefined : t('forms.spool.levelHelp')}
       />
       <DrawingRow
+        isDecorative
         accessible
         drawing={
           <SpoolGauge

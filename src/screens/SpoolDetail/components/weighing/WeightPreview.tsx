@@ -39,6 +39,7 @@ export function WeightPreview({
 
   return (
     <DrawingRow
+      isDecorative
       accessible
       aria-live="polite"
       aria-label={
