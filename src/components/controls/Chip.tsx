@@ -61,7 +61,12 @@ export function ChipRow({ children }: Pick<ViewProps, 'children'>): ReactElement
 }
 
 const useStyles = createStylesHook((colors) => ({
-  touchArea: { minHeight: MIN_TOUCH_SIZE, maxWidth: 260, justifyContent: 'center' },
+  touchArea: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: 260,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     minHeight: 34,
     minWidth: MIN_TOUCH_SIZE,

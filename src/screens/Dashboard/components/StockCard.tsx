@@ -12,11 +12,13 @@ import { useOpenSpoolList } from '../../../hooks/useOpenSpoolList';
 import { STATUS_COLORS } from '../../../theme/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../theme/metrics';
 import { useColors } from '../../../theme/themeContext';
+import { useLayoutMode } from '../../../theme/useLayoutMode';
 import { LegendDot } from './LegendDot';
 
 export function StockCard({ summary }: { summary: StockSummary }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const { isStacked } = useLayoutMode();
   const { formatKilograms, formatNumber } = useFormatters();
   const openSpoolList = useOpenSpoolList();
 
@@ -40,7 +42,7 @@ export function StockCard({ summary }: { summary: StockSummary }): ReactElement 
         style={styles.total}
       >
         <WeightFigure preset="figureLarge" text={weight} />
-        <AppText preset="caption" color="textMuted" style={styles.counts}>
+        <AppText preset="caption" color="textMuted" style={!isStacked && styles.counts}>
           {counts.join('\n')}
         </AppText>
       </Touchable>

@@ -49,5 +49,5 @@ export function VendorsCard({ vendors }: { vendors: StockGroup<number | null>[] 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', gap: spacing.xs },
+  row: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', gap: spacing.xs, paddingVertical: 6 },
 });
