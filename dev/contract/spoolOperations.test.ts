@@ -24,6 +24,23 @@ describeEachRepository('spool operations', (context) => {
     return editSpool(context.repository, spool, loaded, { ...loaded, ...edits });
   }
 
+  test('a create that reaches the server twice leaves one active spool', async () => {
+    const { repository } = context;
+    const filamentId = (await context.createFilament()).filament.id;
+    const resendingRepository = {
+      ...repository,
+      createSpool: (fields) =>
+        repository.createSpool(fields).then(() => repository.createSpool(fields)),
+    };
+    const { records } = await createSpools(
+      resendingRepository,
+      buildSpoolFields({ filamentId }),
+      1,
+    );
+    const spools = (await repository.listSpools({ filamentId })).map(({ spool }) => spool);
+    expect(spools.filter(({ archived }) => !archived)).toEqual(records);
+  });
+
   test('a batch creates that many spools', async () => {
     const { filament } = await context.createFilament();
     const fields = buildSpoolFields({ filamentId: filament.id, weights: WEIGHTS, price: 19.99 });

@@ -3,6 +3,7 @@ import { pickFields, type RecordFields } from '../domain/fieldComparison';
 import { InventoryError, isOutcomeUnknown } from '../domain/inventoryError';
 import { findUnstoredFieldsOnCreate, type UnstoredField } from '../domain/unstoredFields';
 import type { RecordAccess, RecordIdentity } from './recordAccess';
+import { removeDuplicates } from './removeDuplicates';
 import { applyChanges, type SavedRecord } from './updateRecord';
 import { captureError, confirmWrite } from './writeConfirmation';
 
@@ -32,16 +33,39 @@ function getRecordKey({ id, registeredAt }: RecordIdentity): string {
   return `${id}@${registeredAt}`;
 }
 
-async function findCreatedRecord<Stored extends RecordIdentity, Fields extends RecordFields>(
+async function listNewRecords<Stored extends RecordIdentity, Fields extends RecordFields>(
   access: RecordAccess<Stored, Fields>,
   { fields, knownRecordKeys }: PendingCreate<Fields>,
-): Promise<Stored | null> {
+): Promise<Stored[]> {
   const knownKeys = new Set(knownRecordKeys);
-  const expected = pickFields(fields, access.identifyingFields);
-  const isCreatedRecord = (record: Stored): boolean =>
-    !knownKeys.has(getRecordKey(record)) &&
-    findUnstoredFieldsOnCreate(expected, access.getFields(record)).length === 0;
-  return (await access.listCandidates(fields)).find(isCreatedRecord) ?? null;
+  const candidates = await access.listCandidates(fields);
+  return candidates.filter((record) => !knownKeys.has(getRecordKey(record)));
+}
+
+async function findCreatedRecord<Stored extends RecordIdentity, Fields extends RecordFields>(
+  access: RecordAccess<Stored, Fields>,
+  attempt: PendingCreate<Fields>,
+): Promise<Stored | null> {
+  const expected = pickFields(attempt.fields, access.identifyingFields);
+  const newRecords = await listNewRecords(access, attempt);
+  const record = newRecords.find(
+    (candidate) => findUnstoredFieldsOnCreate(expected, access.getFields(candidate)).length === 0,
+  );
+  // The record exists even if its duplicate cannot be removed.
+  if (record) await captureError(removeDuplicates(access, newRecords, record.id));
+  return record ?? null;
+}
+
+async function sendCreate<Stored extends RecordIdentity, Fields extends RecordFields>(
+  access: RecordAccess<Stored, Fields>,
+  attempt: PendingCreate<Fields>,
+): Promise<Stored> {
+  const record = await access.createRecord(attempt.fields);
+  // The create has succeeded even if the check for a duplicate fails.
+  await captureError(
+    listNewRecords(access, attempt).then((records) => removeDuplicates(access, records, record.id)),
+  );
+  return record;
 }
 
 /** Returns the record that `attempt` created, updated with what the user changed since. */
@@ -69,7 +93,7 @@ export async function createRecord<Stored extends RecordIdentity, Fields extends
   const result =
     recovered ??
     (await captureError(
-      confirmWrite(access.createRecord(fields), () => findCreatedRecord(access, attempt)),
+      confirmWrite(sendCreate(access, attempt), () => findCreatedRecord(access, attempt)),
     ));
   if (result instanceof InventoryError) {
     if (!isOutcomeUnknown(result)) throw result;

@@ -9,7 +9,7 @@ import {
 import type { Spool, SpoolDetails } from '../domain/records';
 import { isSameWeight, isSameWeights } from '../domain/spoolWeights';
 import { getWeightState, type WeightState } from '../domain/weightChange';
-import { getSpoolAccess, refetchRecord, refetchSpoolDetails } from './recordAccess';
+import { refetchSpool, refetchSpoolDetails } from './recordAccess';
 import {
   createRecordedOutcome,
   type OutdatedPreview,
@@ -74,7 +74,7 @@ async function setWeights(
   }
   if (!isOutcomeUnknown(result)) throw result;
 
-  const current = await readIfAvailable(refetchRecord(getSpoolAccess(repository), spool));
+  const current = await readIfAvailable(refetchSpool(repository, spool));
   if (current && hasReachedTarget(current, target)) return createRecordedOutcome(before, current);
   return { kind: 'unconfirmed', spool: current, error: result, pendingAttempt: { before, target } };
 }

@@ -18,6 +18,8 @@ export interface RecordAccess<Stored extends RecordIdentity, Fields extends Reco
   listCandidates(fields: Fields): Promise<Stored[]>;
   createRecord(fields: Fields): Promise<Stored>;
   updateRecord(id: number, changes: Partial<Fields>): Promise<Stored>;
+  /** Never deletes a record that another refers to. */
+  deleteUnusedRecord(id: number): Promise<unknown>;
   getFields(record: Stored): RecordFields;
   /** Fields that every server stores as sent, by which a new record is recognised. */
   identifyingFields: readonly FieldName[];
@@ -30,6 +32,7 @@ export function getSpoolAccess(repository: InventoryRepository): RecordAccess<Sp
       (await repository.listSpools({ filamentId })).map(({ spool }) => spool),
     createRecord: async (fields) => (await repository.createSpool(fields)).spool,
     updateRecord: async (id, changes) => (await repository.updateSpool(id, changes)).spool,
+    deleteUnusedRecord: (id) => repository.deleteSpool(id),
     getFields: getSpoolFields,
     identifyingFields: ['location', 'lotNr', 'comment'],
   };
@@ -43,9 +46,23 @@ export function getFilamentAccess(
     listCandidates: () => repository.listFilaments(),
     createRecord: async (fields) => (await repository.createFilament(fields)).filament,
     updateRecord: async (id, changes) => (await repository.updateFilament(id, changes)).filament,
+    deleteUnusedRecord: (id) => repository.deleteFilament(id),
     getFields: getFilamentFields,
     identifyingFields: ['name', 'vendorId'],
   };
+}
+
+/**
+ * Resolves with the vendor's filaments, and deletes the vendor only if there are none: Spoolman
+ * would delete it regardless and detach them.
+ */
+export async function deleteUnusedVendor(
+  repository: InventoryRepository,
+  id: number,
+): Promise<Filament[]> {
+  const filaments = (await repository.listFilaments()).filter(({ vendorId }) => vendorId === id);
+  if (filaments.length === 0) await repository.deleteVendor(id);
+  return filaments;
 }
 
 export function getVendorAccess(
@@ -56,6 +73,7 @@ export function getVendorAccess(
     listCandidates: () => repository.listVendors(),
     createRecord: (fields) => repository.createVendor(fields),
     updateRecord: (id, changes) => repository.updateVendor(id, changes),
+    deleteUnusedRecord: (id) => deleteUnusedVendor(repository, id),
     getFields: getVendorFields,
     identifyingFields: ['name'],
   };
@@ -87,4 +105,11 @@ export async function refetchSpoolDetails(
   const details = await repository.getSpool(identity.id);
   assertSameRecord(identity, details.spool);
   return details;
+}
+
+export async function refetchSpool(
+  repository: InventoryRepository,
+  identity: RecordIdentity,
+): Promise<Spool> {
+  return (await refetchSpoolDetails(repository, identity)).spool;
 }

@@ -3,7 +3,7 @@ import type { VendorFields } from '../domain/recordFields';
 import type { Filament, Vendor } from '../domain/records';
 import { type CreateOutcome, createRecord, type PendingCreate } from './createRecords';
 import { type DeletedRecord, deleteRecord } from './deleteRecord';
-import { getVendorAccess, type RecordIdentity } from './recordAccess';
+import { deleteUnusedVendor, getVendorAccess, type RecordIdentity } from './recordAccess';
 import { type EditOutcome, editRecord } from './updateRecord';
 
 export function createVendor(
@@ -25,18 +25,13 @@ export function editVendor(
 
 export type DeleteVendorOutcome = DeletedRecord | { kind: 'inUse'; filaments: Filament[] };
 
-/** Refuses a vendor that has filaments, because Spoolman would delete it and detach them. */
 export function deleteVendor(
   repository: InventoryRepository,
   vendor: RecordIdentity,
 ): Promise<DeleteVendorOutcome> {
   const sendDelete = async (): Promise<DeleteVendorOutcome> => {
-    const filaments = (await repository.listFilaments()).filter(
-      ({ vendorId }) => vendorId === vendor.id,
-    );
-    if (filaments.length > 0) return { kind: 'inUse', filaments };
-    await repository.deleteVendor(vendor.id);
-    return { kind: 'deleted' };
+    const filaments = await deleteUnusedVendor(repository, vendor.id);
+    return filaments.length > 0 ? { kind: 'inUse', filaments } : { kind: 'deleted' };
   };
   return deleteRecord(getVendorAccess(repository), vendor, sendDelete);
 }
