@@ -4,7 +4,7 @@ import { getGramsPerMillimetre, isSameWeight, roundWeight } from './spoolWeights
 import type { WeightState } from './weightChange';
 
 /** How far a usage may exceed the remaining weight. */
-export const MAX_OVERUSE_G = 1000;
+const MAX_OVERUSE_G = 1000;
 
 export interface UsageInput {
   amount: UsageAmount;
@@ -46,7 +46,7 @@ export function planUsage(
 }
 
 /** FilaMan reports no used weight for a spool without a tare; only the remaining weight falls. */
-function getConsumedWeight(before: WeightState, after: WeightState): number {
+export function getConsumedWeight(before: WeightState, after: WeightState): number {
   if (after.initialWeightG !== null || after.usedWeightG !== 0) {
     return after.usedWeightG - before.usedWeightG;
   }
@@ -60,6 +60,11 @@ export function isUsageApplied(before: WeightState, after: WeightState, amountG:
   // FilaMan discards the part of a usage that exceeds the remaining weight.
   const cappedAmountG = Math.min(amountG, before.remainingWeightG ?? amountG);
   return isSameWeight(consumedG, amountG) || isSameWeight(consumedG, cappedAmountG);
+}
+
+/** True if the step from `before` to `after` is large enough to contain a usage of `amountG`. */
+export function mayIncludeUsage(before: WeightState, after: WeightState, amountG: number): boolean {
+  return getConsumedWeight(before, after) > amountG || isUsageApplied(before, after, amountG);
 }
 
 export function isUsageAppliedTwice(

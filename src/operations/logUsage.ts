@@ -4,16 +4,19 @@ import type { UsageAmount } from '../domain/recordFields';
 import type { Spool, SpoolDetails } from '../domain/records';
 import { getSpoolWeights, isSameWeight } from '../domain/spoolWeights';
 import {
+  getConsumedWeight,
   includeConcurrentUsage,
   isUsageApplied,
   isUsageAppliedTwice,
+  mayIncludeUsage,
   planUsage,
   type UsageInput,
 } from '../domain/usagePlan';
 import { getWeightState, type WeightChange, type WeightState } from '../domain/weightChange';
-import { getSpoolAccess, refetchRecord, refetchSpoolDetails } from './recordAccess';
+import { getSpoolAccess, refetchSpool, refetchSpoolDetails } from './recordAccess';
 import { applyChanges } from './updateRecord';
 import {
+  type AmbiguousUsage,
   createRecordedOutcome,
   type OutdatedPreview,
   type RecordedWeight,
@@ -25,13 +28,15 @@ export interface PendingUsage {
   amount: UsageAmount;
   amountG: number;
   before: WeightState;
-  error: InventoryError;
+  /** The user has been told that the spool's weight may include this attempt. */
+  isAmbiguityReported?: boolean;
 }
 
 export type LogUsageOutcome =
   | RecordedWeight
   | OutdatedPreview
   | UnconfirmedWeight<PendingUsage>
+  | AmbiguousUsage<PendingUsage>
   /** The pending attempt was applied with its own `amount`. The changed amount was not sent. */
   | { kind: 'earlierAttemptRecorded'; spool: Spool; change: WeightChange; amount: UsageAmount };
 
@@ -45,13 +50,6 @@ function getPreviewedAmount(
   const plan = planUsage(current, input);
   if (plan.kind !== 'ready' || previewedPlan.kind !== 'ready') return null;
   return isSameWeight(plan.remainingWeightG, previewedPlan.remainingWeightG) ? plan.amountG : null;
-}
-
-function createUnconfirmedOutcome(
-  pendingAttempt: PendingUsage,
-  spool: Spool | null,
-): LogUsageOutcome {
-  return { kind: 'unconfirmed', spool, error: pendingAttempt.error, pendingAttempt };
 }
 
 /**
@@ -90,10 +88,15 @@ async function sendUsage(
   }
   if (!isOutcomeUnknown(result)) throw result;
 
-  const current = await readIfAvailable(refetchRecord(getSpoolAccess(repository), spool));
+  const current = await readIfAvailable(refetchSpool(repository, spool));
   return current && isUsageApplied(before, current, amountG)
     ? createRecordedOutcome(before, current)
-    : createUnconfirmedOutcome({ amount, amountG, before, error: result }, current);
+    : {
+        kind: 'unconfirmed',
+        spool: current,
+        error: result,
+        pendingAttempt: { amount, amountG, before },
+      };
 }
 
 /**
@@ -118,13 +121,21 @@ export async function logUsage(
       : { ...outcome, kind: 'earlierAttemptRecorded', amount: earlierAmount };
   }
 
-  const amountG = getPreviewedAmount(previewed, current, input);
-  if (amountG === null) {
-    // The change that the user has not seen yet may contain the pending attempt.
-    return pendingAttempt
-      ? createUnconfirmedOutcome(pendingAttempt, spool)
-      : { kind: 'previewOutdated', spool };
+  if (
+    pendingAttempt &&
+    !pendingAttempt.isAmbiguityReported &&
+    mayIncludeUsage(pendingAttempt.before, spool, pendingAttempt.amountG)
+  ) {
+    return {
+      kind: 'ambiguous',
+      spool,
+      consumedG: getConsumedWeight(pendingAttempt.before, spool),
+      pendingAttempt: { ...pendingAttempt, isAmbiguityReported: true },
+    };
   }
+
+  const amountG = getPreviewedAmount(previewed, current, input);
+  if (amountG === null) return { kind: 'previewOutdated', spool };
 
   if (spool.remainingWeightG === null) {
     const weights = { ...getSpoolWeights(spool), initialWeightG };

@@ -25,6 +25,15 @@ export interface UnconfirmedWeight<Attempt> {
   pendingAttempt: Attempt;
 }
 
+/** The spool lost `consumedG` since the pending attempt, which may be part of it. Nothing was sent. */
+export interface AmbiguousUsage<Attempt> {
+  kind: 'ambiguous';
+  spool: Spool;
+  consumedG: number;
+  /** A resend with this attempt is sent regardless. */
+  pendingAttempt: Attempt;
+}
+
 export function createRecordedOutcome(before: WeightState, spool: Spool): RecordedWeight {
   return { kind: 'recorded', spool, change: createWeightChange(before, spool) };
 }

@@ -11,6 +11,9 @@ export const weighing = defineMessages({
       'The spool now has {{weight}}. If you save again, Spoolsight checks first.',
     unconfirmedWithoutWeight:
       'The last known weight is {{weight}}. If you save again, Spoolsight checks first.',
+    ambiguous: 'Your entry may already be included',
+    ambiguousDetail:
+      '{{weight}} were used since then, possibly by a printer too. Nothing was sent. Save again only if your entry is still missing.',
     outdated: 'This spool just changed on the server',
     outdatedDetail: 'Nothing was saved. Check the new result and save again.',
     notStored: 'The server didn’t keep this weight',
@@ -83,6 +86,9 @@ export const weighing = defineMessages({
       'Aktuelles Restgewicht: {{weight}}. Speicherst du erneut, prüft Spoolsight vorher.',
     unconfirmedWithoutWeight:
       'Letzter bekannter Stand: {{weight}}. Speicherst du erneut, prüft Spoolsight vorher.',
+    ambiguous: 'Deine Eingabe ist vielleicht schon enthalten',
+    ambiguousDetail:
+      'Seitdem wurden {{weight}} verbraucht, möglicherweise auch von einem Drucker. Es wurde nichts gesendet. Speichere nur erneut, wenn deine Eingabe noch fehlt.',
     outdated: 'Die Spule wurde gerade auf dem Server geändert',
     outdatedDetail: 'Es wurde nichts gespeichert. Prüfe das neue Ergebnis und speichere erneut.',
     notStored: 'Der Server hat das Gewicht nicht übernommen',

@@ -62,7 +62,8 @@ describe('logUsage', () => {
     const first = await logUsage(fixture.createDisconnectingRepository(), details, input);
     fixture.consumeAsPrinter(5);
     expect(await logUsage(repository, details, input, first.pendingAttempt)).toMatchObject({
-      kind: 'unconfirmed',
+      kind: 'ambiguous',
+      consumedG: 125,
       spool: { remainingWeightG: 675 },
     });
     expect(fixture.listWrites()).toHaveLength(1);

@@ -25,7 +25,8 @@ export function SpoolDetailScreen({
     <>
       <StackHeader title={t('records.spoolNumber', { id: spoolId })} action={entry && edit} />
       {entry ? (
-        <SpoolContent entry={entry} />
+        // The key closes an open sheet when another spool takes over the id.
+        <SpoolContent key={entry.spool.registeredAt} entry={entry} />
       ) : (
         <ScrollContent>
           <MissingState

@@ -147,6 +147,51 @@ test('a resend after an unconfirmed usage that the server did apply sends nothin
   expect(app.listWrites()).toEqual(['PUT /spool/1/use']);
 });
 
+describe('an unconfirmed usage that was applied before a printer logged 5 g', () => {
+  async function resendUsage() {
+    const app = await renderSpoolDetail();
+    await enterUsage('120');
+    app.server.injectFault({ method: 'GET' }, { kind: 'delay', milliseconds: 0 });
+    app.server.injectFault({ count: 2 }, { kind: 'drop', afterApplying: true });
+    await tap('Log 120 g');
+    await screen.findByText(UNCONFIRMED);
+    app.server.request('PUT', '/spool/1/use', { use_weight: 5 });
+    await app.setAirplaneMode(false);
+    await tap('Log 120 g');
+    await app.waitUntilIdle();
+    return app;
+  }
+
+  test('is not resent before the user is told that it may be included', async () => {
+    const app = await resendUsage();
+
+    expect(app.getServerSpool()).toMatchObject({ remaining_weight: 675 });
+    expect(screen.getByText(/^125 g were used since then/)).toBeOnTheScreen();
+  });
+
+  test('is resent if the user then saves again', async () => {
+    const app = await resendUsage();
+
+    await tap('Log 120 g');
+
+    await screen.findByText('120 g recorded');
+    expect(app.getServerSpool()).toMatchObject({ remaining_weight: 555 });
+  });
+});
+
+test('the sheet closes when its spool was deleted and another has the id', async () => {
+  const app = await renderSpoolDetail();
+  await enterUsage('120');
+  app.server.request('DELETE', '/spool/1');
+  app.server.request('POST', '/spool', { filament_id: 1 });
+
+  await tap('Log 120 g');
+  await app.waitUntilIdle();
+
+  expect(screen.queryByLabelText('Amount used')).toBeNull();
+  expect(app.listWrites()).toEqual([]);
+});
+
 test('usage by a printer since the preview shows the new result and sends nothing', async () => {
   const app = await renderSpoolDetail();
   await enterUsage('120');

@@ -3,11 +3,18 @@ import { useTranslation } from 'react-i18next';
 import type { Spool } from '../../../domain/records';
 import { useDependencies } from '../../../hooks/appContext';
 import { describeError } from '../../../i18n/describeError';
-import type { OutdatedPreview, UnconfirmedWeight } from '../../../operations/weightOutcomes';
+import type {
+  AmbiguousUsage,
+  OutdatedPreview,
+  UnconfirmedWeight,
+} from '../../../operations/weightOutcomes';
 import { useWeightText } from './useWeightText';
 
 type UnsavedOutcome<Attempt> =
-  OutdatedPreview | UnconfirmedWeight<Attempt> | { kind: 'notStored'; spool: Spool };
+  | OutdatedPreview
+  | UnconfirmedWeight<Attempt>
+  | AmbiguousUsage<Attempt>
+  | { kind: 'notStored'; spool: Spool };
 
 export interface UnsavedOutcomeState<Attempt> {
   /** Why the sheet is still open after saving. */
@@ -37,6 +44,11 @@ export function useUnsavedOutcome<Attempt>(spool: Spool): UnsavedOutcomeState<At
           title: t('weighing.notStored'),
           detail: t('weighing.notStoredDetail', { weight }),
         };
+      case 'ambiguous':
+        return {
+          title: t('weighing.ambiguous'),
+          detail: t('weighing.ambiguousDetail', { weight: formatOptionalGrams(outcome.consumedG) }),
+        };
       case 'unconfirmed': {
         const stateKey = outcome.spool
           ? 'weighing.unconfirmedWithWeight'
@@ -53,7 +65,7 @@ export function useUnsavedOutcome<Attempt>(spool: Spool): UnsavedOutcomeState<At
     showOutcome(newOutcome) {
       device.playHaptic('error');
       setOutcome(newOutcome);
-      if (newOutcome.kind === 'unconfirmed') setPendingAttempt(newOutcome.pendingAttempt);
+      if ('pendingAttempt' in newOutcome) setPendingAttempt(newOutcome.pendingAttempt);
     },
   };
 }

@@ -52,8 +52,7 @@ export function useUsageForm(
   const plan = planUsage(previewed, input);
 
   function handleOutcome(outcome: LogUsageOutcome): void {
-    if (outcome.kind === 'previewOutdated' || outcome.kind === 'unconfirmed')
-      return showOutcome(outcome);
+    if (!('change' in outcome)) return showOutcome(outcome);
 
     onSaved();
     if (outcome.kind === 'recorded') {
