@@ -39,6 +39,16 @@ describeEachRepository('spool tags', (context) => {
     await expect(result).resolves.toBeUndefined();
   });
 
+  it('lists the spools whose lot number holds the whole UID', async () => {
+    const uid = context.createUniqueUid();
+    const { spool } = await context.createSpool({ lotNr: `card_uid:${uid.toLowerCase()}` });
+    await context.createSpool({ lotNr: `${uid}00` });
+
+    const holders = await context.repository.listSpools({ lotNrUid: uid });
+
+    expect(holders.map((holder) => holder.spool.id)).toEqual([spool.id]);
+  });
+
   it('never links one UID to two spools', async () => {
     const { tags, tagConflicts } = context.capabilities;
     const { spool: first } = await context.createSpool();

@@ -1,7 +1,7 @@
 /** Each step depends only on freshly fetched records, so a failed call can be repeated as it is. */
 import { hasErrorCode, InventoryError } from '../domain/inventoryError';
 import type { InventoryRepository } from '../domain/inventoryRepository';
-import type { Spool } from '../domain/records';
+import type { Spool, SpoolDetails } from '../domain/records';
 import {
   findUidHolders,
   getUidRemovalChanges,
@@ -14,7 +14,7 @@ import {
   type TagLinkAnswers,
   type TagLinkQuestion,
 } from '../domain/tagLinkQuestions';
-import { refetchSpoolDetails, type RecordIdentity } from './recordAccess';
+import { refetchSpool, type RecordIdentity } from './recordAccess';
 
 export interface TagLinkRequest {
   spool: RecordIdentity;
@@ -34,16 +34,22 @@ export type TagLinkOutcome =
   /** No field took the UID. Other holders keep it. */
   | { kind: 'notStored'; spool: Spool };
 
-async function refetchSpool(
-  repository: InventoryRepository,
-  identity: RecordIdentity,
-): Promise<Spool> {
-  return (await refetchSpoolDetails(repository, identity)).spool;
-}
-
 function ignoreNotFound(error: unknown): null {
   if (hasErrorCode(error, 'notFound')) return null;
   throw error;
+}
+
+/** The spools that the server finds by `uid` in their lot number or tags. A spool can repeat. */
+export async function searchUidHolders(
+  repository: InventoryRepository,
+  uid: string,
+  supportsTags: boolean,
+): Promise<SpoolDetails[]> {
+  const listings = await Promise.all([
+    repository.listSpools({ lotNrUid: uid }),
+    supportsTags ? repository.listSpools({ tagUid: uid }) : [],
+  ]);
+  return listings.flat();
 }
 
 /** The server is asked too, because the cache can be stale and FilaMan moves a UID silently. */
@@ -54,7 +60,7 @@ async function fetchOtherHolders(
 ): Promise<Spool[]> {
   const cachedHolders = findUidHolders(cachedSpools, uid).filter(({ id }) => id !== spool.id);
   const candidates = await Promise.all([
-    spool.tagUids === null ? [] : repository.listSpools({ tagUid: uid }),
+    searchUidHolders(repository, uid, spool.tagUids !== null),
     ...cachedHolders.map(({ id }) => repository.getSpool(id).catch(ignoreNotFound)),
   ]);
   const holdersById = new Map<number, Spool>();

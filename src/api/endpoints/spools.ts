@@ -32,6 +32,7 @@ export function fetchSpoolListing(
 function buildServerFilter(query: SpoolQuery): QueryParameters {
   if ('filamentId' in query) return { 'filament.id': query.filamentId };
   if ('tagUid' in query) return { tag: query.tagUid };
+  if ('lotNrUid' in query) return { lot_nr: query.lotNrUid };
   return FILTER_SYNTAX.test(query.location) ? {} : { location: query.location };
 }
 

@@ -49,6 +49,18 @@ it.each(['spoolman-0.27', 'spoolman-0.22', 'filaman'])(
   },
 );
 
+it.each(['spoolman-0.27', 'spoolman-0.22', 'filaman'])(
+  'asks before moving a UID from a lot number that the cache lacks on %s',
+  async (behavior) => {
+    const spool = buildSpool({ id: 2 });
+    const repository = await createRepository(behavior, [buildSpool({ lotNr: UID }), spool]);
+
+    expect(await linkSpoolTag(repository, { spool, uid: UID, cachedSpools: [] })).toMatchObject({
+      question: { kind: 'moveTag', holders: [{ id: 1 }] },
+    });
+  },
+);
+
 it('ignores a cached holder that was deleted', async () => {
   const spool = buildSpool({ id: 2 });
   const repository = await createRepository('spoolman-0.27', [spool]);

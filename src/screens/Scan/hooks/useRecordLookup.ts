@@ -8,6 +8,7 @@ import { classifyTagContent } from '../../../domain/tagContent';
 import { useDependencies, useSession } from '../../../hooks/appContext';
 import { describeError, type ErrorDescription } from '../../../i18n/describeError';
 import type { StackParams } from '../../../navigation/routes';
+import { searchUidHolders } from '../../../operations/tagLinks';
 import type { NfcTag } from '../../../services/nfcClient';
 import { selectIsOffline } from '../../../stores/inventoryStore';
 
@@ -83,11 +84,13 @@ export function useRecordLookup(): RecordLookup {
     const [entry] = state.inventory.spools.values();
     if (selectIsOffline(state)) return;
     if (state.syncedAt === null) await state.sync();
-    else if (entry?.spool.tagUids) await repository.listSpools({ tagUid: uid }).catch(() => []);
+    else await searchUidHolders(repository, uid, Boolean(entry?.spool.tagUids)).catch(() => []);
   }
 
   async function openTag({ uid, records }: NfcTag): Promise<void> {
-    if (findMatchingIds(uid).length === 0) await trackRequest(refreshTagHolders(uid));
+    // The pages that a first sync still lacks can contain further holders.
+    const isCached = inventory.getState().syncedAt !== null && findMatchingIds(uid).length > 0;
+    if (!isCached) await trackRequest(refreshTagHolders(uid));
     const matchingIds = findMatchingIds(uid);
     const [spoolId] = matchingIds;
     if (spoolId !== undefined && matchingIds.length === 1) openScreen('SpoolDetail', { spoolId });

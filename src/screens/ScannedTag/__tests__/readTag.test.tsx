@@ -1,6 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeNfc } from '../../../../dev/fakes/fakeNfc';
 import { createFakeTag, type FakeTagOptions } from '../../../../dev/fakes/fakeTag';
+import { buildInventory } from '../../../../dev/testing/httpFixtures';
+import { buildSpool } from '../../../../dev/testing/recordBuilders';
 import { renderApp, type RenderedApp, type RenderOptions } from '../../../../dev/testing/renderApp';
 import {
   buildOpenSpoolRecord,
@@ -44,6 +46,29 @@ describe('a linked tag', () => {
     app.server.request('POST', '/spool/8/tag', { uid: UNLINKED_UID });
     await readTag(app, UNLINKED_TAG);
     await findControl('Lipstick', 'heading');
+  });
+
+  test('opens its spool when the UID became its lot number after the last sync', async () => {
+    const app = await renderScanTab({ behavior: 'spoolman-0.22' });
+    app.server.request('PATCH', '/spool/8', { lot_nr: UNLINKED_UID });
+    await readTag(app, UNLINKED_TAG);
+    await findControl('Lipstick', 'heading');
+  });
+
+  test('opens the active spool when an incomplete first sync holds only an archived one', async () => {
+    const spools = Array.from({ length: 501 }, (_, index) => buildSpool({ id: index + 1 }));
+    spools[0] = buildSpool({ id: 1, lotNr: TAG_UID, archived: true });
+    spools[500] = buildSpool({ id: 501, lotNr: TAG_UID, usedWeightG: 300 });
+    const spoolPage = { method: 'GET', path: /^\/spool$/ };
+    const app = await renderScanTab({
+      inventory: buildInventory({ spools }),
+      prepareServer(server) {
+        server.injectFault(spoolPage, { kind: 'delay', milliseconds: 0 });
+        server.injectFault({ ...spoolPage, count: 2 }, { kind: 'respond', status: 500, body: '' });
+      },
+    });
+    await readTag(app, { uid: TAG_UID });
+    await findControl(/^700 g left/, 'img');
   });
 
   test('offers the active spools when several hold it', async () => {
