@@ -63,11 +63,17 @@ export type RenameLocationOutcome =
   /** FilaMan keeps listing the old, now empty location after a merge. */
   | { kind: 'renamed'; name: string; isOldNameListed: boolean };
 
+interface RenameOptions {
+  allowsMerge?: boolean;
+  /** An earlier attempt had an unknown outcome, which explains a missing old name. */
+  isResend?: boolean;
+}
+
 export async function renameLocation(
   repository: InventoryRepository,
   oldName: string,
   typedName: string,
-  { allowsMerge = false }: { allowsMerge?: boolean } = {},
+  { allowsMerge = false, isResend = false }: RenameOptions = {},
 ): Promise<RenameLocationOutcome> {
   const reason = validateLocationName(typedName);
   if (reason !== null) return { kind: 'invalidName', reason };
@@ -79,7 +85,7 @@ export async function renameLocation(
   const existingName = findLocation(otherLocations, typedName.trim());
   const name = existingName ?? typedName.trim();
   const isRenamed = (names: string[]): boolean => names.includes(name) && !names.includes(oldName);
-  if (isRenamed(locations)) return { kind: 'renamed', name, isOldNameListed: false };
+  if (isResend && isRenamed(locations)) return { kind: 'renamed', name, isOldNameListed: false };
   // Spoolman answers the rename of an unknown location with 200.
   if (!locations.includes(oldName)) return { kind: 'notFound' };
   if (existingName !== undefined && !allowsMerge) return { kind: 'mergeRequired', name };

@@ -17,6 +17,7 @@ export async function moveAndDeleteLocation(
   target: string | null,
 ): Promise<MoveAndDeleteOutcome> {
   if (target === null) {
+    if (!(await repository.listLocations()).includes(name)) return { kind: 'notFound' };
     const spools = (await repository.listSpools({ location: name })).map(({ spool }) => spool);
     const outcome = await moveSpools(repository, spools, null);
     if (outcome.kind === 'incomplete') return outcome;

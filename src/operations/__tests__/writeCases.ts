@@ -181,7 +181,7 @@ export const WRITE_CASES = [
   },
   {
     name: 'renameLocation',
-    run: (repository) => locations.renameLocation(repository, 'Shelf', 'Box'),
+    run: (repository) => locations.renameLocation(repository, 'Shelf', 'Box', { isResend: true }),
     kind: 'renamed',
     readState: createFieldReader('/spool/1', 'location'),
     states: ['Shelf', 'Box'],

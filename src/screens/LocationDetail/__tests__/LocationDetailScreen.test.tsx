@@ -103,15 +103,35 @@ describe('renaming', () => {
     expect(listSpoolLocations(app.server)).toEqual(['Shelf B', 'Shelf B', 'Shelf B', 'Shelf B']);
   });
 
-  test('a location that was renamed elsewhere is reported as missing', async () => {
+  test('a resend after a lost response reports the rename that was applied', async () => {
     const app = await openLocation('Shelf B');
-    app.server.request('PATCH', '/location/Shelf%20B', { name: 'Attic' });
+    app.server.injectFault({ method: 'PATCH' }, { kind: 'drop', afterApplying: true });
+    // Two listings precede the write; the third is the check after it.
+    const listing = { method: 'GET', path: /^\/location$/ };
+    app.server.injectFault({ ...listing, count: 2 }, { kind: 'delay', milliseconds: 0 });
+    app.server.injectFault(listing, { kind: 'drop', afterApplying: false });
     await renameTo('Drawer');
-    await screen.findByText('Not renamed: the location no longer exists');
     await app.waitUntilIdle();
-    expect(screen.getByText('Location no longer exists')).toBeOnTheScreen();
-    expect(app.listWrites()).toEqual([]);
+
+    await tap('Save');
+
+    await screen.findByText('Location renamed');
+    await app.waitUntilIdle();
+    expect(app.listWrites()).toEqual(['PATCH /location/Shelf%20B']);
   });
+
+  test.each(['Drawer', 'Shelf A'])(
+    'a location that was renamed elsewhere is not reported as renamed to %j',
+    async (name) => {
+      const app = await openLocation('Shelf B');
+      app.server.request('PATCH', '/location/Shelf%20B', { name: 'Attic' });
+      await renameTo(name);
+      await screen.findByText('Not renamed: the location no longer exists');
+      await app.waitUntilIdle();
+      expect(screen.getByText('Location no longer exists')).toBeOnTheScreen();
+      expect(app.listWrites()).toEqual([]);
+    },
+  );
 });
 
 describe('deleting', () => {
@@ -147,6 +167,23 @@ describe('deleting', () => {
     await app.waitUntilIdle();
     expect(listSpoolLocations(app.server)).toEqual([expected, 'Shelf B', expected, expected]);
   });
+
+  test.each(['Shelf B', 'No location'])(
+    'a location that vanished before its spools could move to %j is reported as missing',
+    async (choice) => {
+      const app = await openLocation('Shelf A');
+      await deleteLocation();
+      await tap('Move 3 spools');
+      app.server.request('PATCH', '/location/Shelf%20A', { name: 'Attic' });
+
+      await tap(choice, 'radio');
+      await app.waitUntilIdle();
+
+      expect(screen.getByRole('heading', { name: 'Location no longer exists' })).toBeOnTheScreen();
+      expect(screen.queryByText('Spools moved, location deleted')).toBeNull();
+      expect(app.listWrites()).toEqual([]);
+    },
+  );
 
   test('FilaMan keeps an empty location, and the app says so', async () => {
     const app = await openLocation('Shelf B', { behavior: 'filaman' });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LocationNameSheet, useNameDraft } from '../../../components/catalog/LocationNameSheet';
 import { ConfirmSheet } from '../../../components/overlays/ConfirmSheet';
+import { isOutcomeUnknown } from '../../../domain/inventoryError';
 import { useInventoryState } from '../../../hooks/appContext';
 import { useToast } from '../../../hooks/useToast';
 import { useWrite } from '../../../hooks/useWrite';
@@ -25,6 +26,7 @@ export function RenameLocationSheet({
   const { isSaving, runWrite, confirmSave } = useWrite('spool');
   const draft = useNameDraft(name);
   const [mergeTarget, setMergeTarget] = useState<string | null>(null);
+  const [isResend, setIsResend] = useState(false);
 
   function finishRename(newName: string, isOldNameListed: boolean): void {
     onRenamed(newName);
@@ -56,8 +58,9 @@ export function RenameLocationSheet({
 
   function sendRename(newName: string, options?: { allowsMerge: boolean }): void {
     runWrite({
-      send: (repository) => renameLocation(repository, name, newName, options),
+      send: (repository) => renameLocation(repository, name, newName, { ...options, isResend }),
       onSuccess: handleOutcome,
+      onError: (error) => setIsResend(isResend || isOutcomeUnknown(error)),
     });
   }
 
