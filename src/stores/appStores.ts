@@ -44,5 +44,10 @@ export async function loadAppStores(dependencies: AppDependencies, i18n: I18n): 
     { ...dependencies, cache, values, onStorageError },
     settings,
   );
+  // A toast's action addresses the records and screens of the session that showed it.
+  server.subscribe(({ session }, previous) => {
+    if (session !== previous.session && overlay.getState().toast?.action)
+      overlay.setState({ toast: null });
+  });
   return { settings, entitlement, server, overlay };
 }

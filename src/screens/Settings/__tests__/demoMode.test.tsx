@@ -55,6 +55,13 @@ test('writes reset on exit', async () => {
   expect(await findControl(/^680 g left/, 'img')).toBeOnTheScreen();
 });
 
+test.each([true, false])('Undo is withdrawn when demoMode changes from %p', async (demoMode) => {
+  const app = await renderApp({ settings: { demoMode } });
+  await logUsage(12, 120);
+  await toggleDemo(app);
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 test('a write in the demo leaves the server, the cache, the history and the settings untouched', async () => {
   const app = await renderApp({ settings: { lowThresholdG: 120 } });
   await logUsage(12, 30);

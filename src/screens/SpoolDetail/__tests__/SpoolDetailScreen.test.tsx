@@ -106,6 +106,18 @@ describe('managing', () => {
     expect(app.server.request('GET', '/spool/2').body).toMatchObject({ remaining_weight: 1000 });
   });
 
+  test('the toast opens the added spool after the user has left the original', async () => {
+    await renderSpoolDetail();
+    await tap('Add another like this');
+    await tap('Add spool');
+    await screen.findByText('Spool #2 added');
+    await goBack();
+
+    await tap('Open');
+
+    expect(await findControl(/^1,000 g left/, 'img')).toBeOnTheScreen();
+  });
+
   test('a spool that reaches 0 g offers Archive', async () => {
     await renderSpoolDetail();
     await tap('Log usage');

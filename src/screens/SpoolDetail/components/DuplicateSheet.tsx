@@ -1,9 +1,9 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/layout/Notice';
 import { ConfirmSheet } from '../../../components/overlays/ConfirmSheet';
 import type { SpoolFields } from '../../../domain/recordFields';
-import { useOpenSpool } from '../../../hooks/useOpenSpool';
 import { useWrite } from '../../../hooks/useWrite';
 import { getSpoolLabel } from '../../../i18n/recordLabels';
 import type { PendingCreate } from '../../../operations/createRecords';
@@ -12,7 +12,7 @@ import type { SpoolSheetProps } from './spoolSheetProps';
 
 export function DuplicateSheet({ details, onClose }: SpoolSheetProps): ReactElement {
   const { t } = useTranslation();
-  const openSpool = useOpenSpool();
+  const navigation = useNavigation();
   const { runWrite, confirmSave, isSaving } = useWrite('spool');
   const [pendingAttempt, setPendingAttempt] = useState<PendingCreate<SpoolFields> | null>(null);
 
@@ -22,7 +22,10 @@ export function DuplicateSheet({ details, onClose }: SpoolSheetProps): ReactElem
       onSuccess(outcome) {
         if (outcome.kind === 'unconfirmed') return setPendingAttempt(outcome.pendingAttempt);
         const { id } = outcome.record;
-        const action = { label: t('spoolDetail.duplicate.open'), onPress: () => openSpool(id) };
+        // Not `useOpenSpool`, which needs this screen to have focus: the toast can outlive it.
+        const onPress = (): void =>
+          navigation.dispatch(StackActions.push('SpoolDetail', { spoolId: id }));
+        const action = { label: t('spoolDetail.duplicate.open'), onPress };
         onClose();
         confirmSave(
           { title: t('spoolDetail.duplicate.done', { id }), action },
