@@ -55,7 +55,7 @@ export function findDifferentExtraKeys(
 }
 
 /** For `extra`, only the keys of `first` count. */
-export function isSameField(name: FieldName, first: RecordFields, second: RecordFields): boolean {
+function isSameField(name: FieldName, first: RecordFields, second: RecordFields): boolean {
   switch (name) {
     case 'weights':
       return !!first.weights && !!second.weights && isSameWeights(first.weights, second.weights);

@@ -5,7 +5,6 @@ export interface NormalizedServerUrl {
   baseUrl: string;
   origin: string;
   isLocalHost: boolean;
-  isCleartext: boolean;
   /** Basic authentication built from the credentials in the URL. */
   authorizationHeader: RequestHeader | null;
 }
@@ -91,7 +90,6 @@ export function normalizeServerUrl(text: string): NormalizedServerUrl | { error:
     baseUrl: url.origin + basePath,
     origin: url.origin,
     isLocalHost,
-    isCleartext: url.protocol === 'http:',
     authorizationHeader: getAuthorizationHeader(url),
   };
 }
