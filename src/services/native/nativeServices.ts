@@ -1,20 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fetch } from 'expo/fetch';
 
-import type { FetchFunction } from '../http';
 import type { KeyValueStorage } from '../storage';
 import { NativeDateTimePicker } from './dateTimePicker';
 import { device } from './device';
+import { fetchUncached } from './fetchUncached';
 import { nfcClient } from './nfcClient';
 import { qrScanner } from './qrScanner';
 import { secretStorage } from './secretStorage';
 
-const fetchFunction: FetchFunction = fetch;
 const storage: KeyValueStorage = AsyncStorage;
 
 /** Every service that a phone provides. Importing this module requires the native modules. */
 export const nativeServices = {
-  fetchFunction,
+  fetchFunction: fetchUncached,
   storage,
   secretStorage,
   device,
