@@ -1,6 +1,14 @@
 import { useEffect, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import {
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type TextInput,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +22,8 @@ import { useSheetPresentation } from './useSheetPresentation';
 
 const ANIMATION = { duration: 200 };
 const SLIDE_DISTANCE = 120;
+/** Android calls `onShow` before the modal's window has focus, and opens no keyboard until it has. */
+const ANDROID_FOCUS_DELAY_MS = 200;
 
 export interface BottomSheetProps {
   title: string;
@@ -59,6 +69,12 @@ export function BottomSheet({
     transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
   }));
 
+  function focusInitialField(): void {
+    const focusField = (): void => initialFocusRef?.current?.focus();
+    if (Platform.OS === 'android') setTimeout(focusField, ANDROID_FOCUS_DELAY_MS);
+    else focusField();
+  }
+
   function closeSheet(): void {
     if (isBusy) return;
     progress.set(
@@ -75,7 +91,7 @@ export function BottomSheet({
       navigationBarTranslucent
       animationType="none"
       visible={isPresented}
-      onShow={() => initialFocusRef?.current?.focus()}
+      onShow={focusInitialField}
       onRequestClose={closeSheet}
     >
       <Animated.View style={[styles.backdrop, backdropStyle]}>

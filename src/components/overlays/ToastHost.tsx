@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useStore } from 'zustand';
@@ -68,7 +69,11 @@ export function ToastHost(): ReactElement {
   const { overlay } = useStores();
   const { toast, bottomBar, openSheetCount } = useStore(overlay);
   const insets = useSafeAreaInsets();
-  const bottomOffset = Math.max(bottomBar?.height ?? 0, insets.bottom) + spacing.md;
+  // The library's own keyboard avoidance exists only on iOS, and covers a form's footer.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardOffset = Math.max(keyboardHeight - insets.bottom, 0);
+  const bottomOffset =
+    keyboardOffset + Math.max(bottomBar?.height ?? 0, insets.bottom) + spacing.md;
 
   useEffect(() => {
     if (!toast) return;
@@ -82,6 +87,7 @@ export function ToastHost(): ReactElement {
     const isBrief = toast.kind !== 'error' && !toast.action;
     Toast.show({
       props: toast,
+      avoidKeyboard: false,
       bottomOffset,
       visibilityTime: isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS,
       onHide: () => {

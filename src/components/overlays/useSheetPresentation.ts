@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useStores } from '../../hooks/appContext';
 
 /** iOS presents one modal at a time, so a sheet that replaces another waits for its dismissal. */
 const REPLACEMENT_DELAY_MS = 120;
 
 /**
- * Returns whether a mounted sheet's modal is on screen. It steps aside while another screen,
+ * Returns whether a mounted sheet's modal is on screen. It is hidden while another screen,
  * such as the Paywall, is on top of its own.
  */
 export function useSheetPresentation(): boolean {
@@ -21,6 +22,12 @@ export function useSheetPresentation(): boolean {
   }, [isWaiting]);
 
   const isPresented = isFocused && !isWaiting;
+
+  // A field under the sheet would keep its focus, and its keyboard could cover the sheet's buttons.
+  useLayoutEffect(() => {
+    if (isPresented) Keyboard.dismiss();
+  }, [isPresented]);
+
   useEffect(() => {
     if (!isPresented) return;
     overlay.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount + 1, toast: null }));

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/controls/AppText';
 import { Button } from '../../../components/controls/Button';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
@@ -23,11 +23,6 @@ export function ColorCard(): ReactElement {
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const count = color.hexes.length;
   const direction = color.direction ?? 'coaxial';
-
-  function openSheet(index: number): void {
-    Keyboard.dismiss();
-    setEditedIndex(index);
-  }
 
   function getExplanation(): string {
     if (count === 0) return t('forms.color.noneDetail');
@@ -65,7 +60,7 @@ export function ColorCard(): ReactElement {
                 color={color}
                 hex={hex}
                 index={index}
-                onEdit={() => openSheet(index)}
+                onEdit={() => setEditedIndex(index)}
                 onChange={onChange}
               />
             ))}
@@ -76,7 +71,7 @@ export function ColorCard(): ReactElement {
             variant="secondary"
             icon={count === 0 ? 'color-palette-outline' : 'add'}
             label={t(count === 0 ? 'forms.color.choose' : 'forms.color.add')}
-            onPress={() => openSheet(count)}
+            onPress={() => setEditedIndex(count)}
           />
         ) : (
           <Notice title={t('forms.color.listFull')} />

@@ -1,6 +1,5 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FirstSyncState } from '../../../components/inventory/FirstSyncState';
 import { NoMatchingSpoolsState } from '../../../components/inventory/NoMatchingSpoolsState';
@@ -32,11 +31,6 @@ export function CandidateList({ uid, content }: CandidateListProps): ReactElemen
   const [selectedId, setSelectedId] = useState<number | null>(null);
   const selectedEntry = selectedId === null ? undefined : spools.get(selectedId);
 
-  const selectSpool = useCallback((spoolId: number) => {
-    Keyboard.dismiss();
-    setSelectedId(spoolId);
-  }, []);
-
   function renderEmptyList(): ReactElement {
     if (!isSynced) return <FirstSyncState skeleton={<SkeletonRows rowCount={3} />} />;
     if (spools.size === 0) return <NoSpoolsState />;
@@ -51,7 +45,7 @@ export function CandidateList({ uid, content }: CandidateListProps): ReactElemen
         renderRow={(entry) => (
           <SpoolRow
             entry={entry}
-            onPress={selectSpool}
+            onPress={setSelectedId}
             note={
               entry.spool.id === candidates.suggestedId ? t('scan.candidates.suggested') : undefined
             }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '../../../components/controls/Chip';
 import { IconButton } from '../../../components/controls/IconButton';
 import { SearchField } from '../../../components/forms/SearchField';
@@ -38,11 +38,6 @@ export function ListToolbar({ list }: { list: SpoolList }): ReactElement {
     ...sections.statuses.options.filter(({ value }) => value === 'low'),
   ].filter(({ isChecked }) => !isChecked);
 
-  function showSheet(sheet: 'filter' | 'sort'): void {
-    Keyboard.dismiss();
-    setOpenSheet(sheet);
-  }
-
   return (
     <View style={styles.toolbar}>
       <View style={styles.searchLine}>
@@ -60,7 +55,7 @@ export function ListToolbar({ list }: { list: SpoolList }): ReactElement {
               ? t('spoolList.activeFilters', { total: activeOptions.length })
               : t('spoolList.filters')
           }
-          onPress={() => showSheet('filter')}
+          onPress={() => setOpenSheet('filter')}
           style={styles.filterButton}
         />
       </View>
@@ -69,7 +64,7 @@ export function ListToolbar({ list }: { list: SpoolList }): ReactElement {
           icon="swap-vertical"
           text={sortLabel}
           label={t('spoolList.sortedBy', { order: sortLabel })}
-          onPress={() => showSheet('sort')}
+          onPress={() => setOpenSheet('sort')}
         />
         {[...activeOptions, ...quickOptions].map(({ key, label, isChecked, toggledFilter }) => (
           <Chip
