@@ -18,8 +18,8 @@ interface SegmentedControlProps<Value> {
   segments: Segment<Value>[];
   value: Value;
   onChange(value: Value): void;
-  /** Fills the selected segment with the accent colour. */
-  isAccented?: boolean;
+  /** Inside a text field: only as wide as its segments, and in the accent colour. */
+  isInField?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,12 +28,12 @@ export function SegmentedControl<Value extends string | number>({
   segments,
   value,
   onChange,
-  isAccented = false,
+  isInField = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
-  const selectedStyle = isAccented ? styles.accented : styles.selected;
-  const selectedColor = isAccented ? 'onAccent' : 'text';
+  const selectedStyle = isInField ? styles.accented : styles.selected;
+  const selectedColor = isInField ? 'onAccent' : 'text';
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {segments.map((segment) => {
@@ -46,7 +46,7 @@ export function SegmentedControl<Value extends string | number>({
             isChecked={isChecked}
             isDisabled={segment.isDisabled}
             onPress={() => onChange(segment.value)}
-            style={styles.touchArea}
+            style={[styles.touchArea, !isInField && styles.growing]}
           >
             <View style={[styles.segment, isChecked && selectedStyle]}>
               <AppText
@@ -71,7 +71,9 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceRaised,
   },
-  touchArea: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, minWidth: 52, padding: 3 },
+  touchArea: { minHeight: MIN_TOUCH_SIZE, minWidth: 52, padding: 3 },
+  // Unlike CSS, Yoga widens the track to its whole row when the segments can grow.
+  growing: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

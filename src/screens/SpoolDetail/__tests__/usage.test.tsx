@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderSpoolDetail } from '../../../../dev/testing/spoolDetailFixtures';
 import { findControl, goBack, openSpool, tap, typeInto } from '../../../../dev/testing/userActions';
 
@@ -34,7 +34,13 @@ test('the amount field takes focus when the sheet has appeared', async () => {
   const { focus } = field.parent.instance ?? field.parent.parent.instance;
   focus.mockClear();
   fireEvent(field, 'show');
-  expect(focus).toHaveBeenCalledTimes(1);
+  await waitFor(() => expect(focus).toHaveBeenCalledTimes(1));
+});
+
+test('the unit segments do not grow, which on a phone would leave the amount field no width', async () => {
+  await renderSpoolDetail();
+  await tap('Log usage');
+  expect(await findControl('Grams', 'radio')).not.toHaveStyle({ flexGrow: 1 });
 });
 
 test('a saved usage is confirmed with a toast and a haptic', async () => {

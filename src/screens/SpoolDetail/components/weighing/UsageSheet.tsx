@@ -81,7 +81,7 @@ export function UsageSheet({ details, history, onClose }: SpoolSheetProps): Reac
         {...form.amountInput.getFieldProps(getRangeError())}
         trailing={
           <SegmentedControl<UsageUnit>
-            isAccented
+            isInField
             label={t('weighing.usage.unit')}
             segments={[
               { value: 'g', text: 'g', label: t('weighing.usage.grams') },
