@@ -1,6 +1,6 @@
 /** What a user does in a screen test. Controls are found by role and accessible name. */
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { StyleSheet, type Role } from 'react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Platform, StyleSheet, type Role } from 'react-native';
 
 type Name = string | RegExp;
 type Element = ReturnType<typeof screen.getByRole>;
@@ -28,8 +28,16 @@ export function waitForTabTransition(): Promise<void> {
   return act(() => new Promise<void>((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
 }
 
+/** The bar is not one accessible element, so a query by role cannot find it. */
+function getTabBar(): Element {
+  return screen.UNSAFE_getByProps({
+    accessibilityRole: Platform.OS === 'ios' ? 'tabbar' : 'tablist',
+  });
+}
+
 export async function openTab(name: string): Promise<void> {
-  await tap(name, 'tab');
+  const tab = await waitFor(() => within(getTabBar()).getByLabelText(name));
+  await act(async () => fireEvent.press(tab));
   await waitForTabTransition();
 }
 

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/controls/AppText';
 import { Icon } from '../components/controls/Icon';
 import { Touchable } from '../components/controls/Touchable';
@@ -11,6 +11,12 @@ import { createStylesHook } from '../theme/themeContext';
 import { fonts } from '../theme/typography';
 import { TABS } from './tabs';
 
+/** VoiceOver has no trait for `tab` or `tablist`. It announces buttons in a `tabbar` as tabs. */
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({ bar: 'tabbar', tab: 'button' } as const)
+    : ({ bar: 'tablist', tab: 'tab' } as const);
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -18,7 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View
-      role="tablist"
+      accessibilityRole={ROLES.bar}
       onLayout={handleLayout}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
@@ -28,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={ROLES.tab}
             label={label}
             isSelected={isSelected}
             style={styles.tab}
