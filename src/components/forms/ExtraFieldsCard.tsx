@@ -35,7 +35,8 @@ function TypedControl({
       label={definition.name}
       unit={definition.unit ?? undefined}
       keyboardType={isText ? 'default' : getKeyboardType(getExtraNumberRules(definition))}
-      returnKeyType="done"
+      // On an iOS number pad a return key type adds a toolbar with an untranslated button.
+      returnKeyType={isText ? 'done' : undefined}
       value={value[0] ?? ''}
       error={error}
       onBlur={onBlur}

@@ -1,5 +1,12 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import { CONTROL_HEIGHT, radii, spacing } from '../../theme/metrics';
 import { createStylesHook, useActiveColorScheme, useColors } from '../../theme/themeContext';
 import { fonts } from '../../theme/typography';
@@ -37,7 +44,9 @@ export function InputFrame({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+        // iOS colours the caret with it. Android paints it behind the text without adding opacity.
+        selectionColor={Platform.OS === 'ios' ? colors.accentText : colors.textSelection}
+        selectionHandleColor={colors.accentText}
         cursorColor={colors.accentText}
         keyboardAppearance={useActiveColorScheme()}
         maxFontSizeMultiplier={2}
@@ -57,7 +66,7 @@ export function InputFrame({
   );
 }
 
-/** `frame` also dresses fields that open a picker. */
+/** `frame` also styles fields that open a picker. */
 export const useInputStyles = createStylesHook((colors) => ({
   frame: {
     minHeight: CONTROL_HEIGHT,

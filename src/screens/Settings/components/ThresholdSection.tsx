@@ -47,6 +47,7 @@ export function ThresholdSection(): ReactElement {
         unit="g"
         keyboardType="decimal-pad"
         returnKeyType="done"
+        inputAccessoryViewButtonLabel={t('common.done')}
         selectTextOnFocus
         value={edit?.text ?? formatDecimalInput(thresholdG, language)}
         placeholder={formatDecimalInput(thresholdG, language)}
