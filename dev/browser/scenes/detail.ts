@@ -77,6 +77,7 @@ export const scenes: Scene[] = [
       await app.openSpool(18);
       await app.tap(app.t('spoolDetail.archive.action'));
       await app.waitForText(app.t('spoolDetail.archivedNotice'));
+      await app.scrollBy(-3000);
     },
   },
   { name: 'unknown-weight', show: (app) => app.openSpool(24) },

@@ -8,7 +8,7 @@ import { useInventoryState } from '../../hooks/appContext';
 import { FirstSyncState } from '../inventory/FirstSyncState';
 import { MissingState } from '../layout/MissingState';
 import { ScrollContent } from '../layout/ScrollContent';
-import { SkeletonRows } from '../layout/Skeleton';
+import { SkeletonFields } from '../layout/Skeleton';
 import { StackHeader } from '../layout/StackHeader';
 
 export interface FormDefinition<Values extends FieldValues> {
@@ -59,7 +59,7 @@ export function RecordFormScreen<Values extends FieldValues>({
               message={t('errors.advice.notFound')}
             />
           ) : (
-            <FirstSyncState skeleton={<SkeletonRows rowCount={4} />} />
+            <FirstSyncState skeleton={<SkeletonFields fieldCount={4} />} />
           )}
         </ScrollContent>
       )}

@@ -1,10 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWriteGuard } from '../../hooks/useWriteGuard';
 import { spacing } from '../../theme/metrics';
-import { AppText } from '../controls/AppText';
+import { EmptyCatalogState } from '../catalog/EmptyCatalogState';
 import { Button } from '../controls/Button';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { SearchField } from './SearchField';
@@ -13,8 +12,8 @@ interface RecordPickerSheetProps<Item> {
   title: string;
   searchLabel: string;
   searchPlaceholder: string;
-  /** Shown when there are no records at all. */
-  emptyMessage: string;
+  /** Selects the texts of the empty states. */
+  kind: 'filament' | 'vendor';
   createLabel: string;
   searchItems(query: string): Item[];
   getId(item: Item): number;
@@ -30,7 +29,7 @@ export function RecordPickerSheet<Item>({
   title,
   searchLabel,
   searchPlaceholder,
-  emptyMessage,
+  kind,
   createLabel,
   searchItems,
   getId,
@@ -39,7 +38,6 @@ export function RecordPickerSheet<Item>({
   onCreate,
   onClose,
 }: RecordPickerSheetProps<Item>): ReactElement {
-  const { t } = useTranslation();
   const guardWrite = useWriteGuard();
   const [text, setText] = useState('');
   const query = text.trim();
@@ -79,9 +77,7 @@ export function RecordPickerSheet<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={query === '' && items.length > 0 ? noneRow : null}
         ListEmptyComponent={
-          <AppText preset="bodyLarge" color="textSecondary" style={styles.message}>
-            {query === '' ? emptyMessage : t('forms.noMatches')}
-          </AppText>
+          <EmptyCatalogState kind={kind} isSearching={query !== ''} />
         }
       />
     </BottomSheet>
@@ -90,5 +86,4 @@ export function RecordPickerSheet<Item>({
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  message: { padding: spacing.xxl, textAlign: 'center' },
 });

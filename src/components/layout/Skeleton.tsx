@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
-import { MIN_ROW_HEIGHT, radii, spacing } from '../../theme/metrics';
+import { CONTROL_HEIGHT, MIN_ROW_HEIGHT, radii, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/themeContext';
-import { RowGroup } from './Card';
+import { Card, RowGroup } from './Card';
 
 interface SkeletonBlockProps {
   width: DimensionValue;
@@ -37,6 +37,23 @@ export function SkeletonRows({ rowCount }: { rowCount: number }): ReactElement {
   );
 }
 
+/** Stands in for a card of labelled fields while a form loads. */
+export function SkeletonFields({ fieldCount }: { fieldCount: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      <Card>
+        {Array.from({ length: fieldCount }, (_, index) => (
+          <View key={index} style={styles.field}>
+            <SkeletonBlock width={index % 2 === 0 ? 72 : 104} height={12} />
+            <SkeletonBlock width="100%" height={CONTROL_HEIGHT} />
+          </View>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     height: MIN_ROW_HEIGHT,
@@ -45,5 +62,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  field: { gap: spacing.sm },
   lines: { flex: 1, gap: spacing.sm },
 });

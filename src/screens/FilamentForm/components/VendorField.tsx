@@ -51,7 +51,7 @@ export function VendorField({ createdVendorId, onSelect }: VendorFieldProps): Re
           title={t('records.field.vendorId')}
           searchLabel={t('catalog.vendor.search')}
           searchPlaceholder={t('records.field.name')}
-          emptyMessage={t('forms.filament.noVendors')}
+          kind="vendor"
           createLabel={t('forms.vendor.addTitle')}
           searchItems={(query) =>
             sortedVendors.filter(({ name }) => foldText(name).includes(foldText(query)))

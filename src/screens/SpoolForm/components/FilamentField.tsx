@@ -91,7 +91,7 @@ export function FilamentField({ createdFilamentId, onSelect }: FilamentFieldProp
           title={t('forms.spool.chooseFilament')}
           searchLabel={t('catalog.filament.search')}
           searchPlaceholder={t('catalog.filament.searchPlaceholder')}
-          emptyMessage={t('forms.spool.noFilaments')}
+          kind="filament"
           createLabel={t('forms.filament.addTitle')}
           searchItems={(query) => searchFilaments(sortedEntries, query)}
           getId={({ filament }) => filament.id}
