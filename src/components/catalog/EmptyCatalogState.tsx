@@ -16,7 +16,11 @@ interface EmptyCatalogStateProps {
   children?: ReactNode;
 }
 
-export function EmptyCatalogState({ kind, isSearching, children }: EmptyCatalogStateProps): ReactElement {
+export function EmptyCatalogState({
+  kind,
+  isSearching,
+  children,
+}: EmptyCatalogStateProps): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState

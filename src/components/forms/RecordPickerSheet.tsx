@@ -76,9 +76,7 @@ export function RecordPickerSheet<Item>({
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={query === '' && items.length > 0 ? noneRow : null}
-        ListEmptyComponent={
-          <EmptyCatalogState kind={kind} isSearching={query !== ''} />
-        }
+        ListEmptyComponent={<EmptyCatalogState kind={kind} isSearching={query !== ''} />}
       />
     </BottomSheet>
   );

@@ -20,7 +20,11 @@ export function EmptyCatalog({ catalog, add }: EmptyCatalogProps): ReactElement 
   return (
     <EmptyCatalogState kind={catalog.kind} isSearching={catalog.hasItems}>
       {catalog.hasItems ? (
-        <Button variant="secondary" label={t('catalog.showAll')} onPress={() => catalog.setQuery('')} />
+        <Button
+          variant="secondary"
+          label={t('catalog.showAll')}
+          onPress={() => catalog.setQuery('')}
+        />
       ) : (
         <Button icon="add" {...add} />
       )}

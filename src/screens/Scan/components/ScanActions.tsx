@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/controls/AppText';
 import { Button } from '../../../components/controls/Button';
 import { useNfcAvailability } from '../../../hooks/useNfcAvailability';
 import { spacing } from '../../../theme/metrics';
+
+/** In points at the default font size. With less room the buttons go under each other. */
+const MIN_BUTTON_WIDTH = 136;
 
 interface ScanActionsProps {
   /** False while the camera's own button is the primary action. */
@@ -22,6 +25,8 @@ export function ScanActions({
 }: ScanActionsProps): ReactElement {
   const { t } = useTranslation();
   const hasNfc = useNfcAvailability() !== 'unsupported';
+  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
+  const buttonStyle = [styles.button, { flexBasis }];
   return (
     <View style={styles.actions}>
       {hasNfc ? (
@@ -31,7 +36,7 @@ export function ScanActions({
           label={t('scan.readNfc')}
           isBusy={isReadingTag}
           onPress={onReadTag}
-          style={styles.button}
+          style={buttonStyle}
         />
       ) : (
         <AppText preset="caption" color="textSecondary" style={styles.note}>
@@ -43,7 +48,7 @@ export function ScanActions({
         icon="keypad-outline"
         label={t('scan.enterId')}
         onPress={onEnterId}
-        style={styles.button}
+        style={buttonStyle}
       />
     </View>
   );
@@ -51,6 +56,6 @@ export function ScanActions({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.xs },
   note: { width: '100%', textAlign: 'center' },
 });
