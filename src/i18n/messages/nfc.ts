@@ -110,7 +110,7 @@ export const nfc = defineMessages({
       },
       linking: {
         title: 'Tag written',
-        message: 'You can put the tag down. Linking it to spool #{{id}}…',
+        message: 'You can put the tag down. It is being linked to spool #{{id}}.',
       },
       unlinked: {
         title: 'Tag written, but not linked',
@@ -240,7 +240,7 @@ export const nfc = defineMessages({
       },
       linking: {
         title: 'Tag beschrieben',
-        message: 'Du kannst den Tag weglegen. Er wird mit Spule #{{id}} verknüpft …',
+        message: 'Du kannst den Tag weglegen. Er wird mit Spule #{{id}} verknüpft.',
       },
       unlinked: {
         title: 'Beschrieben, aber nicht verknüpft',

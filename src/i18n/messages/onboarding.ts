@@ -10,7 +10,7 @@ export const onboarding = defineMessages({
   de: {
     title: 'Wissen, was noch auf der Spule ist.',
     message:
-      'Filament scannen, wiegen und erfassen – auf deinem eigenen Spoolman- oder FilaMan-Server. Ohne Konto, ohne Cloud.',
+      'Scanne, wiege und erfasse Filament auf deinem Spoolman- oder FilaMan-Server. Ohne Konto, ohne Cloud.',
     tryDemo: 'Demo ausprobieren',
   },
 });

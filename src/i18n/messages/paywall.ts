@@ -57,12 +57,12 @@ export const paywall = defineMessages({
     productName: 'Spoolsight Pro',
     title: 'Bestand am Drucker pflegen',
     abilities: {
-      usage: { title: 'Verbrauch erfassen und wiegen', detail: 'Zweimal tippen genügt' },
+      usage: { title: 'Erfassen und wiegen', detail: 'Zweimal tippen genügt' },
       editing: {
         title: 'Alles anlegen und bearbeiten',
         detail: 'Spulen, Filamente, Hersteller, Lagerorte',
       },
-      tags: { title: 'NFC-Tags beschreiben', detail: 'OpenSpool-Tags, die dein Drucker liest' },
+      tags: { title: 'NFC-Tags beschreiben', detail: 'OpenSpool-Tags für den Drucker' },
       printers: { title: 'Sehen, was eingelegt ist', detail: 'Spulen deinen Druckern zuordnen' },
     },
     plan: 'Laufzeit',

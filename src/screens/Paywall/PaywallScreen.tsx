@@ -84,7 +84,7 @@ const useStyles = createStylesHook((colors) => ({
   footer: {
     flexGrow: 0,
     flexShrink: 0,
-    maxHeight: '62%',
+    maxHeight: '70%',
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },

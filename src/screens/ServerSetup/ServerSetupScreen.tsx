@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import { AppText } from '../../components/controls/AppText';
 import { SwitchRow } from '../../components/controls/SwitchRow';
 import { TextButton } from '../../components/controls/TextButton';
@@ -11,7 +11,7 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { ConfirmSheet } from '../../components/overlays/ConfirmSheet';
 import { useServerState } from '../../hooks/appContext';
 import { spacing } from '../../theme/metrics';
-import { HeaderFields, VERBATIM_INPUT } from './components/HeaderFields';
+import { HeaderFields } from './components/HeaderFields';
 import { SetupFooter } from './components/SetupFooter';
 import { useServerConnection } from './hooks/useServerConnection';
 import { useServerDraft } from './hooks/useServerDraft';
@@ -62,14 +62,13 @@ export function ServerSetupScreen(): ReactElement {
           onSubmitEditing={() => submitForm('test')}
           containerStyle={styles.address}
         />
-        <View style={styles.trust}>
-          <SwitchRow
-            label={t('serverSetup.trust')}
-            detail={t('serverSetup.trustDetail')}
-            isOn={form.isTrusted}
-            onChange={form.setTrusted}
-          />
-        </View>
+
+        <SwitchRow
+          label={t('serverSetup.trust')}
+          detail={t('serverSetup.trustDetail')}
+          isOn={form.isTrusted}
+          onChange={form.setTrusted}
+        />
       </RowGroup>
       <Card title={t('serverSetup.token')} style={styles.tokenCard}>
         <AppText preset="caption" color="textMuted">
@@ -98,6 +97,5 @@ export function ServerSetupScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   address: { padding: spacing.lg },
-  trust: { paddingVertical: spacing.sm },
   tokenCard: { paddingBottom: spacing.sm },
 });

@@ -40,7 +40,7 @@ export function SettingsScreen(): ReactElement {
         <DisplaySection />
         <ThresholdSection />
         <SubscriptionSection />
-        <RowGroup style={styles.demoCard}>
+        <RowGroup>
           <SwitchRow
             icon="flask-outline"
             label={t('settings.demo')}
@@ -63,6 +63,5 @@ export function SettingsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  demoCard: { paddingVertical: spacing.xs },
   privacy: { gap: spacing.xs, padding: spacing.lg },
 });
