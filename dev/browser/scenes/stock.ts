@@ -17,9 +17,13 @@ async function openList(app: PreviewApp): Promise<void> {
 export const scenes: Scene[] = [
   { name: 'dashboard', show: waitForStock },
   {
+    name: 'dashboard-materials',
+    show: (app) => app.getControl(/^TPU, /).scrollIntoViewIfNeeded(),
+  },
+  {
     name: 'dashboard-end',
     async show(app) {
-      await waitForStock(app);
+      await app.waitForText(app.t('dashboard.vendors'));
       await app.scrollBy(2000);
     },
   },

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '../../theme/metrics';
+import { useLayoutMode } from '../../theme/useLayoutMode';
 import { AppText } from '../controls/AppText';
 import { type IconName } from '../controls/Icon';
 import { IconCircle } from '../controls/IconCircle';
@@ -23,8 +24,9 @@ export function EmptyState({
   style,
   children,
 }: EmptyStateProps): ReactElement {
+  const { isNarrow } = useLayoutMode();
   return (
-    <View style={[styles.container, style]}>
+    <View style={[styles.container, isNarrow && styles.narrow, style]}>
       {icon ? <IconCircle name={icon} size={72} /> : <EmptySpoolGauge size={148} />}
       <AppText role="heading" preset="heading" style={[styles.centered, styles.title]}>
         {title}
@@ -46,6 +48,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 48,
   },
+  narrow: { paddingHorizontal: 0, paddingVertical: spacing.lg },
   title: { marginTop: spacing.lg },
   centered: { textAlign: 'center', maxWidth: '100%' },
   actions: { minWidth: 160, maxWidth: '100%', gap: spacing.sm, marginTop: spacing.md },

@@ -27,7 +27,7 @@ export const spoolList = defineMessages({
   },
   de: {
     search: 'Spulen suchen',
-    searchPlaceholder: 'Name, Farbe, Lagerort oder #',
+    searchPlaceholder: 'Name, Farbe, Ort oder #',
     filters: 'Filter',
     activeFilters: 'Filter, {{total, number}} aktiv',
     removeFilter: 'Filter {{name}} entfernen',

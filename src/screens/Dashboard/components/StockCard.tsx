@@ -18,7 +18,7 @@ import { LegendDot } from './LegendDot';
 export function StockCard({ summary }: { summary: StockSummary }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { isStacked } = useLayoutMode();
+  const { isNarrow, isStacked } = useLayoutMode();
   const { formatKilograms, formatNumber } = useFormatters();
   const openSpoolList = useOpenSpoolList();
 
@@ -54,14 +54,14 @@ export function StockCard({ summary }: { summary: StockSummary }): ReactElement 
           />
         ))}
       </View>
-      <View style={styles.legend}>
+      <View style={[styles.legend, isNarrow && styles.legendGrid]}>
         {statuses.map(({ status, count, color }) => (
           <Touchable
             key={status}
             label={`${t(`records.status.${status}`)}: ${t('common.spoolCount', { count })}`}
             hint={t('dashboard.openListHint')}
             onPress={() => openSpoolList({ statuses: [status] })}
-            style={styles.legendItem}
+            style={[styles.legendItem, isNarrow && styles.legendCell]}
           >
             <LegendDot color={color} />
             <AppText preset="label">{formatNumber(count)}</AppText>
@@ -89,6 +89,8 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 3 },
   segment: { minWidth: 10, height: 10, borderRadius: radii.pill },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 6 },
+  legendGrid: { justifyContent: 'flex-start' },
+  legendCell: { minWidth: '31%' },
   legendItem: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
