@@ -11,7 +11,7 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { ConfirmSheet } from '../../components/overlays/ConfirmSheet';
 import { useServerState } from '../../hooks/appContext';
 import { spacing } from '../../theme/metrics';
-import { HeaderFields } from './components/HeaderFields';
+import { HeaderFields, VERBATIM_INPUT } from './components/HeaderFields';
 import { SetupFooter } from './components/SetupFooter';
 import { useServerConnection } from './hooks/useServerConnection';
 import { useServerDraft } from './hooks/useServerDraft';
