@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -9,11 +9,14 @@ import type { ToastMessage } from '../../stores/overlayStore';
 import type { ColorRole } from '../../theme/colors';
 import { CONTROL_HEIGHT, radii, spacing } from '../../theme/metrics';
 import { ColorSchemeContext, createStylesHook } from '../../theme/themeContext';
+import { useLayoutMode } from '../../theme/useLayoutMode';
 import { Icon, type IconName } from '../controls/Icon';
 import { Message } from '../layout/Message';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
+/** With large text, a toast above a footer taller than this share of the window would be cut off. */
+const MAX_CLEARANCE_RATIO = 0.3;
 
 const KIND_ICONS: Record<ToastMessage['kind'], { name: IconName; color: ColorRole }> = {
   success: { name: 'checkmark-circle', color: 'success' },
@@ -72,8 +75,11 @@ export function ToastHost(): ReactElement {
   // The library's own keyboard avoidance exists only on iOS, and covers a form's footer.
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const keyboardOffset = Math.max(keyboardHeight - insets.bottom, 0);
-  const bottomOffset =
-    keyboardOffset + Math.max(bottomBar?.height ?? 0, insets.bottom) + spacing.md;
+  const { isStacked } = useLayoutMode();
+  const windowHeight = useWindowDimensions().height;
+  const maxBarHeight = isStacked ? windowHeight * MAX_CLEARANCE_RATIO : Infinity;
+  const barHeight = Math.min(bottomBar?.height ?? 0, maxBarHeight);
+  const bottomOffset = keyboardOffset + Math.max(barHeight, insets.bottom) + spacing.md;
 
   useEffect(() => {
     if (!toast) return;
