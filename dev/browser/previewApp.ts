@@ -19,7 +19,7 @@ export interface Presentation {
   width: number;
 }
 
-export const DEFAULT_PRESENTATION: Presentation = {
+const DEFAULT_PRESENTATION: Presentation = {
   colorScheme: 'light',
   language: 'en',
   width: 390,

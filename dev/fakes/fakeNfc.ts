@@ -3,7 +3,7 @@ import { NfcClientError, type NfcAvailability, type NfcClient } from '../../src/
 import type { NfcDriver } from '../../src/services/nfcDriver';
 import { encodeRecords, getTagRecords, type FakeTag } from './fakeTag';
 
-export { createFakeTag, getTagRecords, getTagText, type FakeTag } from './fakeTag';
+export { createFakeTag, getTagText, type FakeTag } from './fakeTag';
 
 export interface FakeNfc extends NfcClient {
   setAvailability(availability: NfcAvailability): void;

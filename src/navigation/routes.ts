@@ -1,5 +1,4 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SpoolFilter } from '../domain/spoolFilter';
 import type { TagContent } from '../domain/tagContent';
@@ -55,11 +54,6 @@ export type StackParams = {
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
   StackParams,
   Name
->;
-
-export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
-  BottomTabScreenProps<TabParams, Name>,
-  NativeStackScreenProps<StackParams>
 >;
 
 declare global {

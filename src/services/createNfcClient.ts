@@ -3,7 +3,7 @@ import { NfcClientError, type NfcClient, type NfcSheetTexts, type NfcTag } from 
 import type { NfcDriver, SheetResult, TagConnection } from './nfcDriver';
 
 /** Applies without a system sheet. The iOS sheet times out by itself after 60 s. */
-export const TAG_TIMEOUT_MS = 30_000;
+const TAG_TIMEOUT_MS = 30_000;
 
 type WaitForTag = () => Promise<TagConnection>;
 
