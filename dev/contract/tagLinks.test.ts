@@ -91,15 +91,13 @@ describeEachRepository('tag links', (context) => {
     expect(await fetchLinks(spool)).toEqual({ lotNr: null, tagUids: getExpectedTags() });
   });
 
-  it('finds an archived holder that the cache lacks where the server has tags', async () => {
+  it('finds an archived holder that the cache lacks', async () => {
     const holder = await createHolder();
     await context.repository.updateSpool(holder.id, { archived: true });
 
     const { question } = await link(await createSpool());
 
-    expect(question?.holders.map(({ id }) => id)).toEqual(
-      context.capabilities.tags ? [holder.id] : undefined,
-    );
+    expect(question?.holders.map(({ id }) => id)).toEqual([holder.id]);
   });
 
   it('does not ask about a cached holder that no longer holds the UID', async () => {
