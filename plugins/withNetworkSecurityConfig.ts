@@ -1,7 +1,15 @@
-const fs = require('node:fs/promises');
-const path = require('node:path');
+import fs from 'node:fs/promises';
+import path from 'node:path';
 
-const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
+import type { ExpoConfig } from 'expo/config';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  type ExportedConfigWithProps,
+} from 'expo/config-plugins';
+
+type ManifestConfig = ExportedConfigWithProps<AndroidConfig.Manifest.AndroidManifest>;
 
 const RESOURCE_NAME = 'network_security_config';
 
@@ -18,22 +26,22 @@ const RESOURCE_XML = `<?xml version="1.0" encoding="utf-8"?>
 </network-security-config>
 `;
 
-async function writeResource(modConfig) {
+async function writeResource(modConfig: ExportedConfigWithProps): Promise<ExportedConfigWithProps> {
   const xmlDirectory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src/main/res/xml');
   await fs.mkdir(xmlDirectory, { recursive: true });
   await fs.writeFile(path.join(xmlDirectory, `${RESOURCE_NAME}.xml`), RESOURCE_XML);
   return modConfig;
 }
 
-function referenceResource(modConfig) {
+function referenceResource(modConfig: ManifestConfig): ManifestConfig {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
   application.$['android:networkSecurityConfig'] = `@xml/${RESOURCE_NAME}`;
   return modConfig;
 }
 
-module.exports = function withNetworkSecurityConfig(config) {
+export default function withNetworkSecurityConfig(config: ExpoConfig): ExpoConfig {
   return withAndroidManifest(
     withDangerousMod(config, ['android', writeResource]),
     referenceResource,
   );
-};
+}

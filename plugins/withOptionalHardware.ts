@@ -1,4 +1,5 @@
-const { withAndroidManifest } = require('expo/config-plugins');
+import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest } from 'expo/config-plugins';
 
 // Google Play infers required features from permissions and hides the app on devices without them.
 const OPTIONAL_FEATURES = [
@@ -7,7 +8,7 @@ const OPTIONAL_FEATURES = [
   'android.hardware.nfc',
 ];
 
-module.exports = function withOptionalHardware(config) {
+export default function withOptionalHardware(config: ExpoConfig): ExpoConfig {
   return withAndroidManifest(config, (modConfig) => {
     const { manifest } = modConfig.modResults;
     const otherFeatures = (manifest['uses-feature'] ?? []).filter(
@@ -16,9 +17,9 @@ module.exports = function withOptionalHardware(config) {
     manifest['uses-feature'] = [
       ...otherFeatures,
       ...OPTIONAL_FEATURES.map((name) => ({
-        $: { 'android:name': name, 'android:required': 'false' },
+        $: { 'android:name': name, 'android:required': 'false' as const },
       })),
     ];
     return modConfig;
   });
-};
+}
