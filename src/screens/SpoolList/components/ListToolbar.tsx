@@ -1,26 +1,29 @@
-import { useState, type ReactElement } from 'react';
+import type { TFunction } from 'i18next';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow } from '../../../components/controls/Chip';
 import { IconButton } from '../../../components/controls/IconButton';
 import { SearchField } from '../../../components/forms/SearchField';
-import { useSetting } from '../../../hooks/appContext';
+import type { SpoolFilter } from '../../../domain/spoolFilter';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../theme/metrics';
-import { useFilterSections, type FilterOption } from '../hooks/useFilterSections';
+import {
+  useFilterSections,
+  type FilterFacet,
+  type FilterOption,
+  type FilterSection,
+} from '../hooks/useFilterSections';
 import type { SpoolList } from '../hooks/useSpoolList';
+import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
-import { SortSheet } from './SortSheet';
 
 const QUICK_MATERIAL_COUNT = 3;
 
-/** Search, the sort order, active filters as removable chips, and one-tap common filters. */
-export function ListToolbar({ list }: { list: SpoolList }): ReactElement {
-  const { t } = useTranslation();
-  const { filter, setFilter } = list;
-  const sections = useFilterSections(filter);
-  const sortLabel = t(`spoolList.sort.${useSetting('spoolSort')}`);
-  const [openSheet, setOpenSheet] = useState<'filter' | 'sort' | null>(null);
-
+/** The active filters, then a few common ones. */
+function listChipOptions(
+  filter: SpoolFilter,
+  sections: Record<FilterFacet, FilterSection>,
+  t: TFunction,
+): FilterOption[] {
   const activeOptions: FilterOption[] = Object.values(sections)
     .flatMap(({ options }) => options)
     .filter(({ isChecked }) => isChecked);
@@ -37,6 +40,17 @@ export function ListToolbar({ list }: { list: SpoolList }): ReactElement {
     ...sections.materialKeys.options.slice(0, QUICK_MATERIAL_COUNT),
     ...sections.statuses.options.filter(({ value }) => value === 'low'),
   ].filter(({ isChecked }) => !isChecked);
+  return [...activeOptions, ...quickOptions];
+}
+
+export function ListToolbar({ list }: { list: SpoolList }): ReactElement {
+  const { t } = useTranslation();
+  const { filter, setFilter } = list;
+  const sections = useFilterSections(filter);
+  const [isFiltering, setIsFiltering] = useState(false);
+
+  const chipOptions = useMemo(() => listChipOptions(filter, sections, t), [filter, sections, t]);
+  const activeCount = chipOptions.filter(({ isChecked }) => isChecked).length;
 
   return (
     <View style={styles.toolbar}>
@@ -51,39 +65,22 @@ export function ListToolbar({ list }: { list: SpoolList }): ReactElement {
         <IconButton
           icon="options-outline"
           label={
-            activeOptions.length > 0
-              ? t('spoolList.activeFilters', { total: activeOptions.length })
+            activeCount > 0
+              ? t('spoolList.activeFilters', { total: activeCount })
               : t('spoolList.filters')
           }
-          onPress={() => setOpenSheet('filter')}
+          onPress={() => setIsFiltering(true)}
           style={styles.filterButton}
         />
       </View>
-      <ChipRow>
-        <Chip
-          icon="swap-vertical"
-          text={sortLabel}
-          label={t('spoolList.sortedBy', { order: sortLabel })}
-          onPress={() => setOpenSheet('sort')}
-        />
-        {[...activeOptions, ...quickOptions].map(({ key, label, isChecked, toggledFilter }) => (
-          <Chip
-            key={key}
-            text={label}
-            label={t(isChecked ? 'spoolList.removeFilter' : 'spoolList.addFilter', { name: label })}
-            isRemovable={isChecked}
-            onPress={() => setFilter(toggledFilter)}
-          />
-        ))}
-      </ChipRow>
-      {openSheet === 'sort' && <SortSheet onClose={() => setOpenSheet(null)} />}
-      {openSheet === 'filter' && (
+      <FilterChips options={chipOptions} onChange={setFilter} />
+      {isFiltering && (
         <FilterSheet
           filter={filter}
           sections={Object.values(sections)}
           resultCount={list.results.length}
           onChange={setFilter}
-          onClose={() => setOpenSheet(null)}
+          onClose={() => setIsFiltering(false)}
         />
       )}
     </View>
