@@ -24,7 +24,7 @@ export const fonts = {
 const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export const TEXT_PRESETS = {
-  title: { fontFamily: fonts.display, fontSize: 32, lineHeight: 38 },
+  title: { fontFamily: fonts.display, fontSize: 32, lineHeight: 41 },
   recordTitle: { fontFamily: fonts.display, fontSize: 28, lineHeight: 33 },
   heading: { fontFamily: fonts.display, fontSize: 22, lineHeight: 27 },
   figureLarge: { ...tabular, fontFamily: fonts.display, fontSize: 48, lineHeight: 54 },
