@@ -70,6 +70,17 @@ test.each(SCREENS.map(([name, open, taps, scenario]) => ({ name, open, taps, sce
   },
 );
 
+// React Native reports an error for such text on a phone, but its Jest preset does not.
+test('no tab or detail screen has text outside a Text element', async () => {
+  await renderApp();
+  for (const name of ['Catalog', 'Scan', 'Settings']) await openTab(name);
+  await openSpool(12);
+  const strayTexts = screen.UNSAFE_root.findAll((node) => node.type === 'View')
+    .flatMap((view) => view.children)
+    .filter((child) => typeof child === 'string');
+  expect(strayTexts).toEqual([]);
+});
+
 describe('announcements', () => {
   const listAnnouncements = () =>
     AccessibilityInfo.announceForAccessibility.mock.calls.map(([text]) =>

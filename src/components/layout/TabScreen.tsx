@@ -26,7 +26,6 @@ export function TabScreen({
   const { isStacked } = useLayoutMode();
   const header = (
     <View style={styles.header}>
-      {' '}
       <View style={styles.titleRow}>
         <View style={styles.titles}>
           <AppText preset="overline" color="textMuted" numberOfLines={isStacked ? 2 : 1}>
